@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { colors, sizes, spacing } from '@/theme/theme';
+
+import { Backdrop } from './Backdrop';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { SyncBar } from './SyncBar';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Shows a large title and no back button. */
+  isRoot?: boolean;
+  onTitlePress?(): void;
+  /** Controls at the right edge of the header. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a signed-in screen: backdrop, sync bar and header. `children` fill the rest. */
+export function Screen({ title, subtitle, isRoot, onTitlePress, actions, children }: ScreenProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
+
+  const titles = (
+    <>
+      <View style={styles.titleRow}>
+        <Text
+          variant={isRoot ? 'display' : 'title'}
+          role="heading"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {onTitlePress && <Icon name="chevron-down" size={16} color={colors.textSecondary} />}
+      </View>
+      {subtitle ? (
+        <Text variant="caption" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
+
+  return (
+    <Backdrop>
+      <View style={[styles.header, isTablet && styles.tabletHeader]}>
+        {!isTablet && <SyncBar />}
+        <View style={styles.row}>
+          {!isRoot && (
+            <IconButton
+              icon="chevron-left"
+              label={t('action.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          {onTitlePress ? (
+            <Touchable onPress={onTitlePress} style={styles.titles}>
+              {titles}
+            </Touchable>
+          ) : (
+            <View style={styles.titles}>{titles}</View>
+          )}
+          {isTablet && <SyncBar style={styles.tabletSyncBar} />}
+          {actions}
+        </View>
+      </View>
+      <View style={styles.body}>{children}</View>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  tabletHeader: { paddingTop: spacing.lg, paddingBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1 },
+  tabletSyncBar: { width: 340, maxWidth: '42%' },
+  body: { flex: 1 },
+});

@@ -1,0 +1,150 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import type { z } from 'zod';
+
+import { useFieldScroller } from '@/components/shared/form/useFieldScroller';
+import { isEqualValue } from '@/domain/changes';
+import { useServices } from '@/platform/ServicesContext';
+import { deleteDraft, getDraft, saveDraft } from '@/repositories/drafts';
+import { runTransaction } from '@/repositories/records';
+
+import { useAccount } from './useAccount';
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface RecordFormOptions<Subject, Values, Output> {
+  /** Names the form's draft. Remount the form, with a React `key`, when it changes. */
+  draftKey: string;
+  /** The live record, or undefined for a new one. */
+  record: Subject | undefined;
+  getValues(record: Subject | undefined): Values;
+  schema: z.ZodType<Output, Values>;
+  /** Writes `output` against `openedRecord` and returns the saved record. Runs in a transaction. */
+  save(output: Output, openedRecord: Subject | undefined): Subject;
+}
+
+/** The record that the form was filled from, and the values that it produced. */
+interface Baseline<Subject, Values> {
+  record: Subject | undefined;
+  values: Values;
+}
+
+interface Draft<Subject, Values> {
+  baseline: Baseline<Subject, Values>;
+  values: Values;
+}
+
+/**
+ * A validated form over one record. It keeps a draft while it has changes and asks before they are
+ * lost. It follows the live record only while it has none, and saves against the record that it was
+ * filled from, so that a colleague's edit becomes a conflict instead of being overwritten.
+ */
+export function useRecordForm<Subject extends object, Values extends FieldValues, Output>({
+  draftKey,
+  record,
+  getValues,
+  schema,
+  save,
+}: RecordFormOptions<Subject, Values, Output>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { context } = useAccount();
+  const { reporter } = useServices();
+  const scroller = useFieldScroller();
+
+  const [draft] = useState(() => getDraft<Draft<Subject, Values>>(context.database, draftKey));
+  const [initialBaseline] = useState(
+    () => draft?.baseline ?? { record, values: getValues(record) },
+  );
+  const baseline = useRef(initialBaseline);
+  const isSubmitting = useRef(false);
+  const [isDirty, setIsDirty] = useState(draft !== undefined);
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: (draft?.values ?? initialBaseline.values) as DefaultValues<Values>,
+  });
+
+  function hasChanges(): boolean {
+    return !isEqualValue(form.getValues(), baseline.current.values);
+  }
+
+  function fillFrom(source: Subject | undefined): void {
+    baseline.current = { record: source, values: getValues(source) };
+    form.reset(baseline.current.values);
+  }
+
+  const storeDraft = useEffectEvent(() => {
+    const isChanged = hasChanges();
+    setIsDirty(isChanged);
+    try {
+      if (isChanged)
+        saveDraft(context, draftKey, { baseline: baseline.current, values: form.getValues() });
+      else deleteDraft(context, draftKey);
+    } catch (error) {
+      reporter.recordError(error, 'form.draft');
+      toast.error(t('form.draftFailed'), { id: 'draftFailed' });
+    }
+  });
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => storeDraft() }),
+    [form],
+  );
+
+  const announceDraft = useEffectEvent(() => draft && toast.info(t('form.draftRestored')));
+  useEffect(() => void announceDraft(), []);
+
+  const followRecord = useEffectEvent(() => {
+    if (record && !hasChanges() && !isEqualValue(record, baseline.current.record)) fillFrom(record);
+  });
+  useEffect(() => followRecord(), [record, isDirty]);
+
+  const confirmDiscard = useLeaveGuard({
+    isDirty,
+    hasChanges,
+    discardChanges: () => fillFrom(record),
+  });
+
+  function commit(output: Output): Subject | undefined {
+    try {
+      const [saved] = runTransaction(context, () => {
+        deleteDraft(context, draftKey);
+        return [save(output, baseline.current.record)] as const;
+      });
+      fillFrom(saved);
+      return saved;
+    } catch (error) {
+      reporter.recordError(error, 'form.save');
+      toast.error(t('form.saveFailed'));
+      return undefined;
+    }
+  }
+
+  /** Validates and saves, then calls `onSaved`. Scrolls to the first error instead if there is one. */
+  async function submit(onSaved?: (saved: Subject) => void): Promise<void> {
+    // The second tap of a double tap arrives during validation, or while the screen is closing.
+    if (isSubmitting.current || !navigation.isFocused()) return;
+    isSubmitting.current = true;
+    let saved: Subject | undefined;
+    await form.handleSubmit(
+      (output) => {
+        saved = commit(output);
+      },
+      (errors) => scroller.scrollToFields(Object.keys(errors)),
+    )();
+    isSubmitting.current = false;
+    if (saved) onSaved?.(saved);
+  }
+
+  return {
+    form,
+    control: form.control,
+    scroller,
+    isDirty,
+    submit,
+    confirmDiscard,
+    discardChanges: () => fillFrom(record),
+  };
+}
