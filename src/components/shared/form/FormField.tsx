@@ -42,7 +42,7 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
   });
 }
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   keyof BoundField<string>
 > {
