@@ -31,3 +31,20 @@ export const PROJECT_STATUS_APPEARANCE: Record<ProjectStatus, { tone: Tone; icon
   submitted: { tone: 'success', icon: 'send' },
   archived: { tone: 'warning', icon: 'archive' },
 };
+
+/** The characters that stand for the marker shapes in a printed legend. */
+export const MARKER_SYMBOLS: Record<MarkerShape, string> = {
+  triangle: '▲',
+  diamond: '◆',
+  square: '■',
+  circle: '●',
+  ring: '○',
+};
+
+/** The colours of drawn shapes. Orange and yellow are left to the impact levels. */
+export const STROKE_COLORS = {
+  black: colors.text,
+  red: colors.danger,
+  blue: colors.accent,
+  green: colors.success,
+} as const;
