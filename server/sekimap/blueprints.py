@@ -1,0 +1,28 @@
+"""Factories for blueprints whose routes appear in the OpenAPI file."""
+
+from flask_openapi3.blueprint import APIBlueprint
+from flask_openapi3.types import ResponseDict
+
+from sekimap.accounts.sessions import authenticate_request
+from sekimap.schemas import ErrorResponse
+
+BEARER_SECURITY: list[dict[str, list[str]]] = [{"bearer": []}]
+ERROR_RESPONSES: ResponseDict = {422: ErrorResponse, "default": ErrorResponse}
+
+
+def get_operation_id(*, name: str, path: str, method: str) -> str:
+    return name
+
+
+def create_public_blueprint(name: str) -> APIBlueprint:
+    return APIBlueprint(
+        name, __name__, abp_responses=ERROR_RESPONSES, operation_id_callback=get_operation_id
+    )
+
+
+def create_authenticated_blueprint(name: str) -> APIBlueprint:
+    """Every route requires an access token, which is checked before the body is read."""
+    blueprint = create_public_blueprint(name)
+    blueprint.abp_security = BEARER_SECURITY
+    blueprint.before_request(authenticate_request)
+    return blueprint

@@ -1,0 +1,93 @@
+"""The access table: which rows a user reads and which operations a user performs."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import ColumnElement, Select, and_, false, or_, select, true
+from sqlalchemy.orm import aliased
+
+from sekimap.enums import Operation
+from sekimap.models import Client, Company, Project, ReportFile, User
+from sekimap.sync.rows import Row
+
+Condition = ColumnElement[bool]
+
+
+@dataclass(frozen=True)
+class AccessRule:
+    """Admins and surveyors read every row of their company; no one reads another company's.
+
+    `build_partner_condition` selects the rows that a partner reads, and `can_write` decides an
+    operation on a row. For a record of a project, both apply in addition to project access.
+    """
+
+    build_partner_condition: Callable[[User], Condition]
+    can_write: Callable[[User, Operation, Row], bool]
+
+
+def select_readable_projects(user: User, column_name: str = "id") -> Select[Any]:
+    project = aliased(Project)
+    query = select(getattr(project, column_name)).where(
+        project.owner_company_id == user.owner_company_id
+    )
+    if not user.is_partner:
+        return query
+    return query.where(
+        project.partner_company_ids.contains([user.company_id]), project.archived_at.is_(None)
+    )
+
+
+def can_write_to_project(user: User, project: Row) -> bool:
+    """An archived project still accepts the work that its members and partners had queued."""
+    if project["owner_company_id"] != user.owner_company_id:
+        return False
+    return not user.is_partner or user.company_id in project["partner_company_ids"]
+
+
+def build_company_condition(partner: User) -> Condition:
+    return Company.id.in_([partner.company_id, partner.owner_company_id])
+
+
+def build_user_condition(partner: User) -> Condition:
+    has_project = select_readable_projects(partner).exists()
+    return or_(
+        User.company_id == partner.company_id,
+        and_(User.company_id == partner.owner_company_id, has_project),
+    )
+
+
+def build_client_condition(partner: User) -> Condition:
+    return Client.id.in_(select_readable_projects(partner, "client_id"))
+
+
+def build_project_condition(partner: User) -> Condition:
+    return Project.id.in_(select_readable_projects(partner))
+
+
+def can_write_project(user: User, operation: Operation, _row: Row) -> bool:
+    if operation in ("delete", "restore"):
+        return user.role == "admin"
+    return not user.is_partner
+
+
+def can_write_plan(user: User, operation: Operation, row: Row) -> bool:
+    return not user.is_partner or operation != "delete" or row["created_by"] == user.id
+
+
+def can_write_gov_report(user: User, operation: Operation, _row: Row) -> bool:
+    return not user.is_partner and operation in ("create", "update")
+
+
+def can_write_report_file(user: User, operation: Operation, row: Row) -> bool:
+    return operation == "create" and (not user.is_partner or row.get("kind") == "exchange")
+
+
+COMPANY_ACCESS = AccessRule(build_company_condition, lambda _user, _operation, _row: False)
+USER_ACCESS = AccessRule(build_user_condition, lambda _user, _operation, _row: False)
+CLIENT_ACCESS = AccessRule(build_client_condition, lambda user, _op, _row: not user.is_partner)
+PROJECT_ACCESS = AccessRule(build_project_condition, can_write_project)
+PLAN_ACCESS = AccessRule(lambda _partner: true(), can_write_plan)
+FIELD_WORK_ACCESS = AccessRule(lambda _partner: true(), lambda _user, _operation, _row: True)
+GOV_REPORT_ACCESS = AccessRule(lambda _partner: false(), can_write_gov_report)
+REPORT_FILE_ACCESS = AccessRule(lambda _partner: ReportFile.kind != "govCsv", can_write_report_file)
