@@ -1,0 +1,50 @@
+import { and, eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Database } from './database';
+
+/**
+ * Returns a getter that calls `prepare` once per database. Building a Drizzle statement costs about
+ * ten times as much as running it, and the Expo driver never finalizes one.
+ */
+export function cacheStatements<Statements>(
+  prepare: (database: Database) => Statements,
+): (database: Database) => Statements {
+  const cache = new WeakMap<Database, Statements>();
+  return (database) => {
+    const statements = cache.get(database) ?? prepare(database);
+    cache.set(database, statements);
+    return statements;
+  };
+}
+
+/** Prepares an upsert whose parameters are named after the columns of `table`. */
+export function prepareUpsert(
+  database: Database,
+  table: SQLiteTable,
+  keyColumns: SQLiteColumn[],
+): { run(row: object): unknown } {
+  const values: Record<string, Placeholder> = {};
+  const set: Record<string, SQL> = {};
+  for (const [name, column] of Object.entries(getTableColumns(table))) {
+    values[name] = sql.placeholder(name);
+    if (!keyColumns.includes(column)) set[name] = sql`excluded.${sql.identifier(column.name)}`;
+  }
+  const statement = database
+    .insert(table)
+    .values(values)
+    .onConflictDoUpdate({ target: keyColumns, set })
+    .prepare();
+  return { run: (row) => statement.run(row as Record<string, unknown>) };
+}
+
+/** Matches the parameters `entity` and `entityId`. */
+export function matchRecordKey(table: {
+  entity: SQLiteColumn;
+  entityId: SQLiteColumn;
+}): SQL | undefined {
+  return and(
+    eq(table.entity, sql.placeholder('entity')),
+    eq(table.entityId, sql.placeholder('entityId')),
+  );
+}

@@ -1,0 +1,78 @@
+/** Reads and writes of the entity tables that bypass the queue. Writes need an open transaction. */
+import { eq, sql } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { getColumn, getDefinition, listChildRelations } from '@/db/registry';
+import { cacheStatements, prepareUpsert } from '@/db/statements';
+import type { RecordKey, SyncedRecord } from '@/domain/changes';
+import type { EntityName } from '@/domain/entities';
+
+import type { RepositoryContext } from '../context';
+import { retirePartNumber } from '../partNumbers';
+
+function prepareEntityStatements(database: Database, entity: EntityName) {
+  const { table } = getDefinition(entity);
+  const idColumn = getColumn(entity, 'id');
+  const selectBy = (field: string) =>
+    database
+      .select()
+      .from(table)
+      .where(eq(getColumn(entity, field), sql.placeholder('value')))
+      .prepare();
+  const selects = new Map<string, ReturnType<typeof selectBy>>();
+  return {
+    getSelect(field: string) {
+      const select = selects.get(field) ?? selectBy(field);
+      selects.set(field, select);
+      return select;
+    },
+    upsert: prepareUpsert(database, table, [idColumn]),
+    delete: database
+      .delete(table)
+      .where(eq(idColumn, sql.placeholder('id')))
+      .prepare(),
+  };
+}
+
+type EntityStatements = ReturnType<typeof prepareEntityStatements>;
+
+const getCache = cacheStatements<Partial<Record<EntityName, EntityStatements>>>(() => ({}));
+
+function getStatements(database: Database, entity: EntityName): EntityStatements {
+  return (getCache(database)[entity] ??= prepareEntityStatements(database, entity));
+}
+
+export function listRows(
+  database: Database,
+  entity: EntityName,
+  field: string,
+  value: string,
+): SyncedRecord[] {
+  return getStatements(database, entity).getSelect(field).all({ value }) as SyncedRecord[];
+}
+
+export function getRow(database: Database, key: RecordKey): SyncedRecord | undefined {
+  return listRows(database, key.entity, 'id', key.entityId)[0];
+}
+
+/** Lists the visible records that deleting `parent` would hide. */
+export function listChildKeys(database: Database, parent: RecordKey): RecordKey[] {
+  return listChildRelations(parent.entity).flatMap(({ entity, field }) =>
+    listRows(database, entity, field, parent.entityId).map(({ id }) => ({ entity, entityId: id })),
+  );
+}
+
+export function writeRow(
+  context: RepositoryContext,
+  entity: EntityName,
+  record: SyncedRecord,
+): void {
+  getStatements(context.database, entity).upsert.run(record);
+  context.transactions.markChanged(entity);
+}
+
+export function deleteRow(context: RepositoryContext, { entity, entityId }: RecordKey): void {
+  if (entity === 'part') retirePartNumber(context.database, entityId);
+  getStatements(context.database, entity).delete.run({ id: entityId });
+  context.transactions.markChanged(entity);
+}

@@ -1,0 +1,22 @@
+import type { AxiosInstance } from 'axios';
+
+import type { RepositoryContext } from '@/repositories/context';
+
+/** Something that a cycle did and that the user should know. */
+export type SyncNotice =
+  | { type: 'renumbered'; numbers: { previous: number; current: number }[] }
+  | { type: 'refused'; count: number }
+  | { type: 'purged'; projectName: string; notSentCount: number }
+  | { type: 'serverRestored'; notSentCount: number }
+  | { type: 'conflicts' }
+  | { type: 'manualSyncFinished'; outcome: SyncOutcome };
+
+export type SyncOutcome = 'synced' | 'offline' | 'failed' | 'stopped';
+
+/** What the steps of one cycle share. */
+export interface Cycle {
+  context: RepositoryContext;
+  http: AxiosInstance;
+  signal: AbortSignal;
+  notify(notice: SyncNotice): void;
+}
