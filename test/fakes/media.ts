@@ -8,13 +8,8 @@ import type {
   Sharing,
 } from '@/platform/media';
 
+import type { FileContent } from '../../dev/server/ApiSession';
 import type { MemoryFileStore } from './MemoryFileStore';
-
-export interface FileContent {
-  name: string;
-  mime: string;
-  bytes: Uint8Array;
-}
 
 export class FakePickers implements Pickers {
   private nextFiles: PickedFile[] = [];

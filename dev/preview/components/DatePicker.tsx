@@ -1,0 +1,115 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/shared/Button';
+import { IconButton } from '@/components/shared/IconButton';
+import { Sheet } from '@/components/shared/overlay/Sheet';
+import { Text } from '@/components/shared/Text';
+import { Touchable } from '@/components/shared/Touchable';
+import { toCalendarDate } from '@/domain/calendarDate';
+import type { DatePickerProps } from '@/platform/media';
+import { colors, radius, sizes, spacing, typography } from '@/theme/theme';
+
+const WEEKDAY_COUNT = 7;
+const GRID_DAY_COUNT = 6 * WEEKDAY_COUNT;
+
+export function DatePicker(props: DatePickerProps): ReactElement | null {
+  return props.isOpen ? <CalendarSheet {...props} /> : null;
+}
+
+function CalendarSheet(props: DatePickerProps): ReactElement {
+  const [value, setValue] = useState(props.value);
+  const date = parseISO(value);
+  const firstDay = startOfWeek(startOfMonth(date));
+  const days = Array.from({ length: GRID_DAY_COUNT }, (_, index) => addDays(firstDay, index));
+
+  function formatDay(day: Date, options: Intl.DateTimeFormatOptions): string {
+    return day.toLocaleDateString(props.locale, options);
+  }
+
+  function renderMonthButton(icon: 'chevron-left' | 'chevron-right', offset: number): ReactElement {
+    const target = addMonths(date, offset);
+    const label = formatDay(target, { year: 'numeric', month: 'long' });
+    const selectMonth = (): void => setValue(toCalendarDate(target));
+    return <IconButton variant="field" icon={icon} label={label} onPress={selectMonth} />;
+  }
+
+  function renderDay(day: Date): ReactElement {
+    if (day.getMonth() !== date.getMonth()) return <View key={+day} style={styles.cell} />;
+    const isSelected = toCalendarDate(day) === value;
+    return (
+      <Touchable
+        key={+day}
+        aria-label={formatDay(day, { dateStyle: 'long' })}
+        onPress={() => setValue(toCalendarDate(day))}
+        style={styles.cell}
+      >
+        <View style={[styles.day, isSelected && styles.selectedDay]}>
+          <Text variant="strong" color={isSelected ? colors.textInverse : colors.text}>
+            {day.getDate()}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Sheet
+      title={props.title}
+      onClose={props.onCancel}
+      footer={<Button label={props.confirmLabel} onPress={() => props.onConfirm(value)} />}
+    >
+      <View style={styles.header}>
+        {renderMonthButton('chevron-left', -1)}
+        <input
+          type="date"
+          aria-label={props.title}
+          max="9999-12-31"
+          value={value}
+          onChange={({ target }) => target.value && setValue(target.value)}
+          style={INPUT_STYLE}
+        />
+        {renderMonthButton('chevron-right', 1)}
+      </View>
+      <View style={styles.grid}>
+        {days.slice(0, WEEKDAY_COUNT).map((day) => (
+          <View key={day.getDay()} style={[styles.cell, styles.weekday]}>
+            <Text variant="label">{formatDay(day, { weekday: 'short' })}</Text>
+          </View>
+        ))}
+        {days.map(renderDay)}
+      </View>
+    </Sheet>
+  );
+}
+
+const INPUT_STYLE = {
+  ...typography.heading,
+  lineHeight: 'normal',
+  height: sizes.touchTarget,
+  padding: `0 ${spacing.lg}px`,
+  border: 0,
+  borderRadius: radius.field,
+  color: colors.text,
+  backgroundColor: colors.field,
+};
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: '14.28%', height: sizes.touchTarget, alignItems: 'center' },
+  weekday: { height: spacing.xl },
+  day: {
+    width: sizes.touchTarget - spacing.xs,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+  selectedDay: { backgroundColor: colors.accent },
+});

@@ -1,0 +1,26 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+
+import { createPreviewServices } from './createPreviewServices';
+import { loadFonts } from './fonts';
+import './preview.css';
+
+// Each tab holds a database in memory and stores all of it, so two tabs would overwrite each other.
+const TAB_LOCK_NAME = 'sekimap.preview';
+const TAB_NOTICE_DELAY_MS = 1000;
+
+const notice = document.createElement('p');
+notice.textContent = 'Sekimap is open in another tab. Close that tab to continue here.';
+const noticeTimer = setTimeout(() => document.body.prepend(notice), TAB_NOTICE_DELAY_MS);
+
+void navigator.locks.request(TAB_LOCK_NAME, async () => {
+  clearTimeout(noticeTimer);
+  notice.remove();
+  await loadFonts();
+  const services = createPreviewServices();
+  registerRootComponent(() => createElement(App, { services }));
+  // The lock is held until the page unloads.
+  await new Promise<never>(() => {});
+});
