@@ -1,4 +1,67 @@
 import type { camera as source } from '../en/camera';
 import type { Translation } from '../translation';
 
-export const camera: Translation<typeof source> = {};
+export const camera: Translation<typeof source> = {
+  photoTile: '撮影',
+  photoLabel: '写真{{photoNumber}}、{{status}}',
+  noPhotos: '写真はありません',
+  upload: {
+    pending: '送信待ち',
+    uploading: '送信中',
+    uploaded: '送信済み',
+    failed: '送信失敗',
+  },
+  uploadFailedNotice: '送信できなかった写真があります。写真はこの端末に残っています。',
+  shutter: '撮影する',
+  torchOn: 'ライトを点ける',
+  torchOff: 'ライトを消す',
+  pickFromLibrary: 'ライブラリから選ぶ',
+  openSettings: '設定を開く',
+  allow: 'カメラを許可する',
+  deniedTitle: 'カメラが許可されていません',
+  deniedMessage:
+    '部位の撮影にはカメラを使用します。設定でカメラを許可するか、撮影済みの写真を選んでください。',
+  unavailableTitle: 'カメラを起動できません',
+  unavailableMessage: 'カメラを使用中のほかのアプリを閉じて、もう一度お試しください。',
+  retake: '撮り直す',
+  pickAgain: '選び直す',
+  save: '写真を保存',
+  preview: '保存する写真',
+  saved: '{{photoNumber}}枚目を保存しました',
+  restored: '未保存の写真を復元しました。',
+  captureFailed: '撮影できませんでした。端末の空き容量を確認して、もう一度お試しください。',
+  unreadable: 'この画像は読み込めません。別の画像を選んでください。',
+  saveFailed:
+    '保存できませんでした。写真は残っています。空き容量を確認して、もう一度お試しください。',
+  board: {
+    on: '黒板あり',
+    off: '黒板なし',
+    project: '件名',
+    part: '部位',
+    date: '撮影日',
+    surveyor: '調査者',
+    partText: 'No.{{partNumber}} {{room}} {{location}}',
+    move: '黒板を次の隅へ移動',
+    freeLine: '自由記入',
+    editTitle: '黒板の内容',
+    freeLineHint: 'この部位の次の撮影にも引き継がれます。',
+    dateTaken: '撮影日',
+    phrase: {
+      overview: '全景',
+      closeUp: '近景',
+      beforeSampling: '採取前',
+      duringSampling: '採取中',
+      afterSampling: '採取後',
+    },
+    phraseWithSample: '{{phrase}} {{sampleId}}',
+  },
+  viewer: {
+    title: '写真 {{photoNumber}} / {{photoCount}}',
+    previous: '前の写真',
+    next: '次の写真',
+    delete: '写真を削除',
+    deleteTitle: 'この写真を削除しますか？',
+    deleteMessage: 'すべての端末でこの部位から削除され、今後の報告書にも載りません。',
+    reducedCopy: '縮小版を表示しています',
+  },
+};

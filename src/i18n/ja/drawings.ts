@@ -1,4 +1,92 @@
 import type { drawings as source } from '../en/drawings';
 import type { Translation } from '../translation';
 
-export const drawings: Translation<typeof source> = {};
+export const drawings: Translation<typeof source> = {
+  count_other: '図面 {{count}}枚',
+  emptyTitle: '図面はまだありません',
+  emptyMessage: '平面図をPDFまたは画像（50 MBまで）で取り込むと、調査位置をプロットできます。',
+  emptyReadOnlyMessage: 'この案件はアーカイブ済みのため、図面を追加できません。',
+  importAction: '図面を取り込む',
+  importFromLibrary: '写真ライブラリから取り込む',
+  name: '図面名',
+  pdfPage: 'PDF {{pageNumber}}ページ',
+  image: '画像',
+  availableOffline: 'オフライン利用可',
+  notDownloaded: '未ダウンロード',
+  allAvailable: 'すべてオフライン利用可',
+  missing_other: '未ダウンロードの図面が{{count}}枚あります',
+  missingOnline: '現場へ行く前にダウンロードしてください。',
+  missingOffline: 'ネットワークに接続するとダウンロードできます。',
+  download: 'ダウンロード',
+  downloadAll: 'すべて取得',
+  downloadAnyway: 'ダウンロードする',
+  downloading: '図面をダウンロード中',
+  downloadProgress: 'ファイル {{fileNumber}} / {{fileCount}}',
+  retryUpload: '再送信',
+  actionsFor: '{{name}}の操作',
+  rename: '名前を変更',
+  renameDescription: '図面名と階を変更します',
+  editTitle: '図面の編集',
+  deleteTitle: '「{{name}}」を削除しますか？',
+  deleteMessage: '{{plots}}と{{shapes}}も、すべての端末から削除されます。',
+  deleteUnusedMessage: 'マーカーや図形はありません。すべての端末から削除されます。',
+  deleteForbidden: '協力会社は自分で追加した図面のみ削除できます',
+  plotCount_other: 'マーカー{{count}}個',
+  shapeCount_other: '図形{{count}}個',
+  viewer: {
+    showOriginal: '元のPDF',
+    showPage: 'このページのみ',
+    plot: 'プロットする',
+    originalFailed: '元のPDFを表示できませんでした。',
+  },
+  file: {
+    downloading: 'ダウンロード中',
+    offline: {
+      title: 'この端末にありません',
+      message: 'オンラインに戻ると自動でダウンロードします。',
+    },
+    notUploaded: {
+      title: 'まだ送信されていません',
+      message: '追加した端末からの送信を待っています。その端末が同期すると表示されます。',
+    },
+    failed: {
+      title: 'ダウンロードできません',
+      message: '通信状況と端末の空き容量を確認して、もう一度お試しください。',
+    },
+    lowStorage: {
+      title: '空き容量が少なくなっています',
+      message:
+        '空き容量が200 MB未満です。ダウンロードすると写真を保存できなくなるおそれがあります。',
+    },
+  },
+  import: {
+    title: '図面の取り込み',
+    subtitle: '図面名と階を確認してください',
+    reading: 'ファイルを読み込んでいます…',
+    selectedCount: '{{pageCount}}枚中{{selectedCount}}枚を選択',
+    selectAll: 'すべて選択',
+    selectNone: '選択を解除',
+    page: '{{pageNumber}}ページ',
+    pageLabel: '{{fileName}}、{{pageNumber}}ページ',
+    proposedPageName: '{{name}} p.{{pageNumber}}',
+    submit_other: '{{count}}枚を取り込む',
+    progressTitle: '図面を取り込み中',
+    progress: '{{pageNumber}} / {{pageCount}}：{{name}}',
+    done_other: '図面を{{count}}枚取り込みました',
+    nothingImported: '取り込めませんでした',
+    chooseOther: '別のファイルを選ぶ',
+    pageFailed: 'このページは描画できません。選択を外すと、ほかのページを取り込めます。',
+    failed:
+      '取り込めませんでした。図面は追加されていません。空き容量を確認して、もう一度お試しください。',
+    error: {
+      tooLarge: 'ファイルが50 MBを超えています。分割するか、解像度を下げてスキャンしてください。',
+      tooManyPages: 'PDFが200ページを超えています。必要なページだけを別のPDFに保存してください。',
+      passwordProtected:
+        'このPDFはパスワードで保護されています。保護を解除したPDFを取り込んでください。',
+      damaged: 'ファイルが破損しているため開けません。ファイルを入手し直してください。',
+      unsupported: 'PDFまたは画像のファイルではありません。',
+      unreadable:
+        'ファイルを読み込めませんでした。端末の空き容量を確認して、もう一度お試しください。',
+    },
+  },
+};
