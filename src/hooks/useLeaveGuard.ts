@@ -10,6 +10,20 @@ interface LeaveGuardOptions {
   discardChanges(): void;
 }
 
+/** Returns a function that resolves to true when the user agrees to discard unsaved input. */
+export function useDiscardQuestion(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('form.discardTitle'),
+      message: t('form.discardMessage'),
+      confirmLabel: t('action.discard'),
+      cancelLabel: t('form.keepEditing'),
+      isDestructive: true,
+    });
+}
+
 /**
  * Asks before the screen closes with unsaved input. Returns the same question as a function, which
  * resolves to true when there is nothing left to lose.
@@ -19,19 +33,12 @@ export function useLeaveGuard({
   hasChanges,
   discardChanges,
 }: LeaveGuardOptions): () => Promise<boolean> {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askToDiscard = useDiscardQuestion();
 
   async function confirmDiscard(): Promise<boolean> {
     if (!hasChanges()) return true;
-    const isConfirmed = await confirm({
-      title: t('form.discardTitle'),
-      message: t('form.discardMessage'),
-      confirmLabel: t('action.discard'),
-      cancelLabel: t('form.keepEditing'),
-      isDestructive: true,
-    });
+    const isConfirmed = await askToDiscard();
     if (isConfirmed) discardChanges();
     return isConfirmed;
   }
