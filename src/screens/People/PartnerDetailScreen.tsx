@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProjectStatusBadge } from '@/components/shared/Badge';
+import { EmptyState } from '@/components/shared/EmptyState';
+import { IconButton } from '@/components/shared/IconButton';
+import { ListRow } from '@/components/shared/ListRow';
+import { Screen } from '@/components/shared/Screen';
+import { ScrollColumn } from '@/components/shared/ScrollColumn';
+import { SectionHeader } from '@/components/shared/SectionHeader';
+import { UnavailableScreen } from '@/components/shared/UnavailableScreen';
+import { isAdmin } from '@/domain/permissions';
+import { useAccount } from '@/hooks/useAccount';
+import type { ScreenProps } from '@/navigation/stack';
+import { useSyncStatus } from '@/store/useSyncStatus';
+
+import { AdminFooter } from './components/AdminFooter';
+import { InvitationList } from './components/InvitationList';
+import { InviteSheet } from './components/InviteSheet';
+import { ListCard } from './components/ListCard';
+import { PartnerNameSheet } from './components/PartnerNameSheet';
+import { ReadOnlyNotice } from './components/ReadOnlyNotice';
+import { UserList } from './components/UserList';
+import { useInvitations } from './hooks/useInvitations';
+import { usePartnerSummaries } from './hooks/usePartnerSummaries';
+
+export function PartnerDetailScreen({ navigation, route }: ScreenProps<'PartnerDetail'>) {
+  const { t } = useTranslation();
+  const { companyId } = route.params;
+  const { user } = useAccount();
+  const isOnline = useSyncStatus((status) => status.isOnline);
+  const partner = usePartnerSummaries().find(({ company }) => company.id === companyId);
+  const invitations = useInvitations(companyId);
+  const [openSheet, setOpenSheet] = useState<'invite' | 'rename'>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  if (!partner) return <UnavailableScreen />;
+  const { company, users, projects } = partner;
+
+  return (
+    <Screen
+      title={company.name}
+      subtitle={t('people.partners.company')}
+      actions={
+        isAdmin(user) && (
+          <IconButton
+            icon="edit-2"
+            label={t('people.partners.rename')}
+            disabled={!isOnline}
+            onPress={() => setOpenSheet('rename')}
+          />
+        )
+      }
+    >
+      <ScrollColumn>
+        <ReadOnlyNotice />
+        {users.length === 0 && invitations.invitations.length === 0 && (
+          <EmptyState
+            icon="users"
+            title={t('people.partners.noUsersTitle')}
+            message={t('people.partners.noUsersMessage')}
+          />
+        )}
+        <UserList users={users} />
+        <InvitationList {...invitations} />
+        <SectionHeader title={t('people.partners.projects')} detail={`${projects.length}`} />
+        <ListCard>
+          {projects.length === 0 && (
+            <ListRow
+              icon="folder"
+              tone="neutral"
+              title={t('people.partners.noProjectsTitle')}
+              subtitle={t('people.partners.noProjectsMessage')}
+            />
+          )}
+          {projects.map((project) => (
+            <ListRow
+              key={project.id}
+              title={project.name}
+              subtitle={project.siteAddress}
+              trailing={<ProjectStatusBadge status={project.status} />}
+              onPress={() => navigation.navigate('ProjectInfo', { projectId: project.id })}
+            />
+          ))}
+        </ListCard>
+      </ScrollColumn>
+      <AdminFooter
+        icon="user-plus"
+        label={t('people.partners.invite')}
+        onPress={() => setOpenSheet('invite')}
+      />
+      {openSheet === 'invite' && (
+        <InviteSheet companyId={companyId} onInvited={invitations.reload} onClose={closeSheet} />
+      )}
+      {openSheet === 'rename' && <PartnerNameSheet company={company} onClose={closeSheet} />}
+    </Screen>
+  );
+}
