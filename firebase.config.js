@@ -1,4 +1,5 @@
-const { GOOGLE_SERVICES_JSON: androidFile, GOOGLE_SERVICE_INFO_PLIST: iosFile } = process.env;
+const androidFile = process.env.GOOGLE_SERVICES_JSON;
+const iosFile = process.env.GOOGLE_SERVICE_INFO_PLIST;
 
 if (Boolean(androidFile) !== Boolean(iosFile)) {
   throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICE_INFO_PLIST, or neither');

@@ -1,19 +1,18 @@
 import type { ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import demoAccounts from './demo-accounts.json';
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PREVIEW_DIRECTORY } from './expo';
+import { PREVIEW_DIRECTORY, startExpo } from './expo';
 import {
   type Environment,
   LOOPBACK_HOST,
   reservePort,
   ROOT_DIRECTORY,
-  startProcess,
   stopProcess,
   waitUntilListening,
 } from './processes';
@@ -120,15 +119,11 @@ async function startMetro(
   args: string[],
   environment: Environment,
 ): Promise<void> {
-  const child = startProcess(
-    process.execPath,
-    [EXPO_CLI_PATH, 'start', `--port=${port}`, ...args],
-    {
-      directory,
-      environment: { ...EXPO_ENVIRONMENT, ...environment },
-      onOutputLine: (line) => console.log(`[${name}] ${line}`),
-    },
-  );
+  const child = startExpo(['start', `--port=${port}`, ...args], {
+    directory,
+    environment,
+    onOutputLine: (line) => console.log(`[${name}] ${line}`),
+  });
   await waitUntilListening(`http://localhost:${port}/status`, superviseProcess(child));
 }
 

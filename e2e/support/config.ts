@@ -10,7 +10,7 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 function findChromium(): string {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
+    .flatMap((directory: string) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set');
   return executablePath;

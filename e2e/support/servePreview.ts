@@ -1,15 +1,13 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import sirv from 'sirv';
 
-import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PREVIEW_DIRECTORY } from '../../dev/expo';
+import { PREVIEW_DIRECTORY, runExpo } from '../../dev/expo';
 import { LOOPBACK_HOST } from '../../dev/processes';
 
 /** Exports and serves the preview, unless E2E_PREVIEW_URL names one that is running. */
@@ -17,11 +15,7 @@ export default async function servePreview(): Promise<(() => Promise<void>) | un
   if (process.env.E2E_PREVIEW_URL) return undefined;
 
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sekimap-preview-'));
-  await promisify(execFile)(
-    process.execPath,
-    [EXPO_CLI_PATH, 'export', '--platform=web', `--output-dir=${outputDirectory}`],
-    { cwd: PREVIEW_DIRECTORY, env: { ...process.env, ...EXPO_ENVIRONMENT } },
-  );
+  await runExpo(['export', '--platform=web', `--output-dir=${outputDirectory}`], PREVIEW_DIRECTORY);
   const server = createServer(sirv(outputDirectory, { single: true })).listen(0, LOOPBACK_HOST);
   await once(server, 'listening');
   process.env.E2E_PREVIEW_URL = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
