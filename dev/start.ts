@@ -2,7 +2,7 @@ import type { ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { networkInterfaces } from 'node:os';
+import { homedir, networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -25,7 +25,11 @@ import {
   startServerProcess,
 } from './server/serverProcess';
 
-const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.dev-data');
+// Outside the repository, because every clone uses the same database and needs its files.
+const DATA_DIRECTORY = path.join(
+  process.env.XDG_DATA_HOME ?? path.join(homedir(), '.local', 'share'),
+  'sekimap-dev',
+);
 
 const { values: options } = parseArgs({
   options: {
