@@ -1,0 +1,123 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { FilePlaceholder } from '@/components/files/FilePlaceholder';
+import { useDrawingRaster } from '@/components/files/useFileUri';
+import type { Drawing, Point } from '@/domain/entities';
+import { fitDrawing, type Frame, type Size } from '@/domain/viewport';
+import { colors } from '@/theme/theme';
+
+import { MapLayers, type MapContent } from './MapLayers';
+import { useCanvasGestures, type CanvasInteraction, type Drag } from './useCanvasGestures';
+import { useElementSize } from './useElementSize';
+import { useViewport } from './useViewport';
+import { ZoomControls } from './ZoomControls';
+
+/** What a layer needs to follow the gestures without a render. */
+export interface CanvasState<Target> {
+  frame: DerivedValue<Frame>;
+  drag: SharedValue<Drag<Target> | null>;
+  canvas: Size;
+}
+
+interface DrawingCanvasProps<Target> extends MapContent, CanvasInteraction<Target> {
+  drawing: Drawing;
+  highlightedPartId?: string | null;
+  focusPoint?: Point;
+  /** The height that other controls cover at the bottom. */
+  bottomInset?: number;
+  /** Drawn above the shapes and below the markers. It receives no touches. */
+  renderUnderlay?(state: CanvasState<Target>): ReactNode;
+  /** Drawn above the markers. Its buttons take touches from the canvas. */
+  renderOverlay?(state: CanvasState<Target>): ReactNode;
+}
+
+/** A zoomable drawing with its markers and shapes, or the reason why it cannot be shown. */
+export function DrawingCanvas<Target>(props: DrawingCanvasProps<Target>) {
+  const raster = useDrawingRaster(props.drawing);
+  const [canvas, handleLayout] = useElementSize();
+  return (
+    <View testID="drawing-canvas" onLayout={handleLayout} style={styles.canvas}>
+      {raster.status !== 'ready' && <FilePlaceholder state={raster} />}
+      {raster.status === 'ready' && canvas && (
+        <ZoomableDrawing key={props.drawing.id} {...props} rasterUri={raster.uri} canvas={canvas} />
+      )}
+    </View>
+  );
+}
+
+function ZoomableDrawing<Target>({
+  drawing,
+  rasterUri,
+  canvas,
+  markers,
+  shapes,
+  highlightedPartId,
+  focusPoint,
+  bottomInset = 0,
+  renderUnderlay,
+  renderOverlay,
+  ...interaction
+}: DrawingCanvasProps<Target> & { rasterUri: string; canvas: Size }) {
+  const { t } = useTranslation();
+  const fitted = fitDrawing(drawing, canvas);
+  const layout = { canvas, fitted };
+  const { viewport, frame, zoomBy, fit } = useViewport(layout, focusPoint);
+  const { gesture, drag } = useCanvasGestures(viewport, layout, interaction);
+  const state = { frame, drag, canvas };
+
+  // The raster is decoded once and scaled by the GPU, so zooming allocates nothing.
+  const rasterStyle = useAnimatedStyle(() => {
+    const { left, top, width } = frame.get();
+    return {
+      transform: [{ translateX: left }, { translateY: top }, { scale: width / fitted.width }],
+    };
+  });
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <Animated.View
+            accessible
+            role="img"
+            aria-label={t('map.drawingLabel', { name: drawing.name })}
+            style={[styles.raster, fitted, rasterStyle]}
+          >
+            <Image
+              source={{ uri: rasterUri }}
+              accessibilityLabel=""
+              contentFit="fill"
+              allowDownscaling={false}
+              cachePolicy="none"
+              style={StyleSheet.absoluteFill}
+            />
+          </Animated.View>
+          <MapLayers {...{ markers, shapes, frame, canvas, highlightedPartId }}>
+            {renderUnderlay?.(state)}
+          </MapLayers>
+        </View>
+      </GestureDetector>
+      {renderOverlay?.(state)}
+      <ZoomControls zoomBy={zoomBy} fit={fit} bottom={bottomInset} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.field },
+  raster: {
+    position: 'absolute',
+    transformOrigin: 'left top',
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,55 @@
+/** Builds SVG path data in screen points, so that lines keep their width at every zoom. */
+import type { Point, ShapeKind } from '@/domain/entities';
+import { getSignedArea } from '@/domain/geometry';
+import { getVertices, isClosedKind } from '@/domain/shapes';
+import { toScreenPoints, type Frame } from '@/domain/viewport';
+
+const ARROWHEAD_LENGTH = 14;
+const ARROWHEAD_ANGLE = Math.PI / 6;
+
+export function buildPolylinePath(screenPoints: Point[]): string {
+  'worklet';
+  return screenPoints
+    .map(([x, y], index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
+    .join('');
+}
+
+export function buildCirclesPath(centers: Point[], radius: number): string {
+  'worklet';
+  const arcs = `a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+  return centers.map(([x, y]) => buildPolylinePath([[x - radius, y]]) + arcs).join('');
+}
+
+function buildArrowheadPath(tail: Point, tip: Point, length: number): string {
+  'worklet';
+  const direction = Math.atan2(tail[1] - tip[1], tail[0] - tip[0]);
+  const [firstBarb, secondBarb] = [direction - ARROWHEAD_ANGLE, direction + ARROWHEAD_ANGLE].map(
+    (angle): Point => [tip[0] + length * Math.cos(angle), tip[1] + length * Math.sin(angle)],
+  );
+  return buildPolylinePath([firstBarb, tip, secondBarb]);
+}
+
+export function buildShapePath(
+  kind: ShapeKind,
+  points: Point[],
+  frame: Frame,
+  symbolScale: number,
+): string {
+  'worklet';
+  if (kind === 'text' || points.length === 0) return '';
+  const vertices = toScreenPoints(getVertices(kind, points), frame);
+  if (isClosedKind(kind)) {
+    // Areas share a path, in which two of opposite winding would cancel each other's fill.
+    return `${buildPolylinePath(getSignedArea(vertices) < 0 ? vertices.reverse() : vertices)}Z`;
+  }
+  const line = buildPolylinePath(vertices);
+  if (kind === 'line') return line;
+  return line + buildArrowheadPath(vertices[0], vertices[1], ARROWHEAD_LENGTH * symbolScale);
+}
+
+/** Returns where a shape's text or level label goes: the vertex nearest to the top left. */
+export function getLabelPoint(points: Point[]): Point {
+  'worklet';
+  const distances = points.map(([x, y]) => x + y);
+  return points[distances.indexOf(Math.min(...distances))];
+}

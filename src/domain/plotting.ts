@@ -1,0 +1,77 @@
+/** Decides which drawing and part the plot screen shows next. */
+import type { Drawing, Part, Plot, Point } from './entities';
+import { isSameFloor } from './floors';
+import { isInsidePolygon } from './geometry';
+
+export interface Marker {
+  plot: Plot;
+  part: Part;
+}
+
+export function getPlotPoint({ x, y }: Plot): Point {
+  return [x, y];
+}
+
+/** Skips a plot whose part has not arrived yet. */
+export function buildMarkers(plots: Plot[], partById: Map<string, Part>): Marker[] {
+  return plots.flatMap((plot) => {
+    const part = partById.get(plot.partId);
+    return part ? [{ plot, part }] : [];
+  });
+}
+
+/**
+ * Prefers a drawing that has a marker of `part`, then one of its floor. Among equals, the open
+ * drawing stays.
+ */
+export function chooseDrawing(
+  part: Part,
+  drawings: Drawing[],
+  plots: Plot[],
+  openDrawing: Drawing | undefined,
+): Drawing | undefined {
+  const candidates = openDrawing ? [openDrawing, ...drawings] : drawings;
+  const partPlots = plots.filter(({ partId }) => partId === part.id);
+  return (
+    candidates.find(({ id }) => partPlots.some(({ drawingId }) => drawingId === id)) ??
+    candidates.find(({ floor }) => isSameFloor(floor, part.floor)) ??
+    candidates[0]
+  );
+}
+
+/** Moves the parts of `floor` to the front and otherwise keeps the order. */
+export function sortByFloorFirst(parts: Part[], floor: string): Part[] {
+  return [
+    ...parts.filter((part) => isSameFloor(part.floor, floor)),
+    ...parts.filter((part) => !isSameFloor(part.floor, floor)),
+  ];
+}
+
+/** Continues in plan order after `current`, and finishes its floor before starting another. */
+export function findNextUnplottedPart(unplottedParts: Part[], current: Part): Part | undefined {
+  const others = unplottedParts.filter(({ id }) => id !== current.id);
+  const inPlanOrder = [
+    ...others.filter(({ order }) => order >= current.order),
+    ...others.filter(({ order }) => order < current.order),
+  ];
+  return sortByFloorFirst(inPlanOrder, current.floor)[0];
+}
+
+/** Returns the position of the marker of `part`, or else of another part in the same room. */
+export function findFocusPoint(part: Part, markers: Marker[]): Point | undefined {
+  const marker =
+    markers.find((candidate) => candidate.part.id === part.id) ??
+    markers.find(
+      (candidate) =>
+        candidate.part.room === part.room && isSameFloor(candidate.part.floor, part.floor),
+    );
+  return marker && getPlotPoint(marker.plot);
+}
+
+/** Returns the part with the most hazardous level among the markers inside `polygon`. */
+export function findEnclosedPart(polygon: Point[], markers: Marker[]): Part | undefined {
+  return markers
+    .filter(({ plot, part }) => part.level !== null && isInsidePolygon(getPlotPoint(plot), polygon))
+    .map(({ part }) => part)
+    .sort((first, second) => Number(first.level) - Number(second.level))[0];
+}

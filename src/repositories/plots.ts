@@ -1,0 +1,50 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { plots } from '@/db/schema';
+import type { Drawing, Part, Plot, Point } from '@/domain/entities';
+
+import type { RepositoryContext } from './context';
+import { createRecord } from './records';
+
+export function listDrawingPlots(database: Database, drawingId: string): Plot[] {
+  return database
+    .select()
+    .from(plots)
+    .where(eq(plots.drawingId, drawingId))
+    .orderBy(plots.createdAt)
+    .all();
+}
+
+export function listPartPlots(database: Database, partId: string): Plot[] {
+  return database
+    .select()
+    .from(plots)
+    .where(eq(plots.partId, partId))
+    .orderBy(plots.createdAt)
+    .all();
+}
+
+export function listPlottedPartIds(database: Database, projectId: string): Set<string> {
+  const rows = database
+    .select({ partId: plots.partId })
+    .from(plots)
+    .where(eq(plots.projectId, projectId))
+    .all();
+  return new Set(rows.map(({ partId }) => partId));
+}
+
+export function createPlot(
+  context: RepositoryContext,
+  drawing: Drawing,
+  part: Part,
+  [x, y]: Point,
+): Plot {
+  return createRecord(context, 'plot', {
+    projectId: drawing.projectId,
+    drawingId: drawing.id,
+    partId: part.id,
+    x,
+    y,
+  });
+}
