@@ -32,6 +32,9 @@ export const PROJECT_STATUS_APPEARANCE: Record<ProjectStatus, { tone: Tone; icon
   archived: { tone: 'warning', icon: 'archive' },
 };
 
+/** The judgements in the order of a map's key, the most hazardous first. */
+export const KEY_JUDGEMENTS = Object.keys(JUDGEMENT_APPEARANCE) as Judgement[];
+
 /** The characters that stand for the marker shapes in a printed legend. */
 export const MARKER_SYMBOLS: Record<MarkerShape, string> = {
   triangle: '▲',
