@@ -1,17 +1,10 @@
 import type { AxiosInstance } from 'axios';
 
-import type { User } from '@/domain/entities';
-
 import { createBearerHeaders } from './httpClient';
+import type { components } from './schema';
 
-export interface Tokens {
-  accessToken: string;
-  refreshToken: string;
-}
-
-export interface Session extends Tokens {
-  user: User;
-}
+export type Tokens = components['schemas']['TokenPair'];
+export type Session = components['schemas']['LoginResponse'];
 
 export async function requestSession(
   http: AxiosInstance,

@@ -1,41 +1,33 @@
 import type { AxiosInstance } from 'axios';
 
-import type { PendingChange, SyncedRecord } from '@/domain/changes';
-import type { Company, EntityName, User } from '@/domain/entities';
+import type { SyncedRecord } from '@/domain/changes';
+import type { Company, RecordByEntity, User } from '@/domain/entities';
 
-export type PushChange = Pick<
-  PendingChange,
-  'id' | 'entity' | 'entityId' | 'op' | 'payload' | 'baseVersion'
->;
+import type { components } from './schema';
 
-export interface PushResult {
-  id: string;
-  status: 'applied' | 'conflict' | 'forbidden' | 'invalid';
-  version?: number | null;
-  record?: SyncedRecord | null;
-  isDeleted?: boolean | null;
-  error?: {
-    code: string;
-    fields?: Record<string, string>;
-    deletedParents?: { entity: EntityName; id: string }[];
-  } | null;
-}
+type Schemas = components['schemas'];
 
-export interface PullPage {
-  cursor: string;
-  hasMore: boolean;
-  records: Partial<Record<EntityName, SyncedRecord[]>> & { user?: User[]; company?: Company[] };
-  deletedRecords: { entity: EntityName; id: string }[];
-  purgedProjectIds: string[];
-}
+export type PushChange = Schemas['Change'];
+export type PushResult = Omit<Schemas['ChangeResult'], 'record'> & { record?: SyncedRecord };
+export type PullPage = Schemas['PullResponse'];
+
+type DeviceRecords = RecordByEntity & { company: Company; user: User };
+type DeviceLists = { [Name in keyof DeviceRecords]: DeviceRecords[Name][] };
+type AssertAssignable<Source extends Target, Target> = Source;
+
+/** Fails the type check when the server's records and `domain/entities.ts` differ either way. */
+export type RecordContract = [
+  AssertAssignable<PullPage['records'], DeviceLists>,
+  AssertAssignable<DeviceLists, PullPage['records']>,
+];
 
 export async function pushChanges(
   http: AxiosInstance,
-  request: { changes: PushChange[]; cursor: string | undefined },
+  request: Schemas['PushRequest'],
   signal: AbortSignal,
 ): Promise<PushResult[]> {
-  return (await http.post<{ results: PushResult[] }>('/sync/push', request, { signal })).data
-    .results;
+  const response = await http.post<{ results: PushResult[] }>('/sync/push', request, { signal });
+  return response.data.results;
 }
 
 export async function pullPage(

@@ -5,6 +5,7 @@ import type { Database } from '@/db/database';
 import { pendingChanges } from '@/db/schema';
 import { cacheStatements, matchRecordKey, prepareUpsert } from '@/db/statements';
 import { formatRecordKey, type PendingChange, type RecordKey } from '@/domain/changes';
+import { groupBy } from '@/domain/groupBy';
 
 import type { RepositoryContext } from '../context';
 
@@ -56,11 +57,5 @@ export function deleteChange(context: RepositoryContext, { sequence }: PendingCh
 
 /** Groups `changes` by record, in the order of each record's oldest change. */
 export function groupByRecord(changes: PendingChange[]): [PendingChange, ...PendingChange[]][] {
-  const groups = new Map<string, [PendingChange, ...PendingChange[]]>();
-  for (const change of changes) {
-    const group = groups.get(formatRecordKey(change));
-    if (group) group.push(change);
-    else groups.set(formatRecordKey(change), [change]);
-  }
-  return [...groups.values()];
+  return [...groupBy(changes, formatRecordKey).values()];
 }

@@ -19,11 +19,11 @@ export function applyPage(context: RepositoryContext, page: PullPage): SyncNotic
   const { isRecovering } = getSyncState(context.database);
   const notices = page.purgedProjectIds.flatMap((projectId) => purgeProject(context, projectId));
 
-  page.records.company?.forEach((company) => storeCompany(context, company));
-  page.records.user?.forEach((user) => storeUser(context, user));
+  page.records.company.forEach((company) => storeCompany(context, company));
+  page.records.user.forEach((user) => storeUser(context, user));
   const baseKeys = getBaseRecordKeys(context.database);
   for (const entity of ENTITY_NAMES) {
-    for (const record of page.records[entity] ?? []) {
+    for (const record of page.records[entity]) {
       if (isRecovering) verifyRecord(context, { entity, entityId: record.id }, record);
       storeRecord(context, entity, record, baseKeys);
     }
