@@ -1,1 +1,22 @@
-export const clients = {};
+export const clients = {
+  title: 'Clients',
+  count_one: '{{count, number}} client',
+  count_other: '{{count, number}} clients',
+  search: 'Search clients',
+  new: 'New client',
+  edit: 'Edit client',
+  save: 'Save client',
+  createNamed: 'Create “{{name}}”',
+  searchOrCreate: 'Search, or type a new client’s name',
+  pickerEmpty:
+    'Type the client’s name to create it. Contact details can be added later under Clients.',
+  projectCount_one: '{{count, number}} project',
+  projectCount_other: '{{count, number}} projects',
+  emptyTitle: 'No clients yet',
+  emptyMessage: 'A client is the company or person who orders a survey.',
+  delete: 'Delete client',
+  deleteTitle: 'Delete {{name}}?',
+  deleteMessage: 'The client and its contact details are removed for everyone in your company.',
+  inUse_one: '{{count}} project uses this client, so it cannot be deleted.',
+  inUse_other: '{{count}} projects use this client, so it cannot be deleted.',
+};

@@ -61,13 +61,12 @@ export const common = {
   syncBar: {
     online: 'Online',
     offline: 'Offline',
-    syncing: 'Syncing…',
+    failed: 'Sync problem',
     syncNow: 'Sync now',
     pending: '{{count, number}} pending',
     conflicts_one: '{{count}} conflict',
     conflicts_other: '{{count}} conflicts',
     notSent: '{{count}} not sent',
-    review: 'Review',
     openDetails: 'Opens the sync details',
   },
 };

@@ -65,12 +65,11 @@ export const common: Translation<typeof source> = {
   syncBar: {
     online: 'オンライン',
     offline: 'オフライン',
-    syncing: '同期中…',
+    failed: '同期エラー',
     syncNow: '今すぐ同期',
     pending: '同期待ち {{count, number}}件',
     conflicts_other: '競合 {{count}}件',
     notSent: '未送信 {{count}}件',
-    review: '確認',
     openDetails: '同期の詳細を開きます',
   },
 };

@@ -1,0 +1,43 @@
+import Encoding from 'encoding-japanese';
+import Papa from 'papaparse';
+
+import { readWorkbook } from '@/reports/files/xlsx';
+
+import { PlanFileError } from './PlanFileError';
+
+export interface Table {
+  name: string;
+  /** Index 0 is row 1. A merged range repeats its text in each of its cells. */
+  rows: string[][];
+}
+
+function readCsv(bytes: Uint8Array): Table {
+  const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  const { data, errors } = Papa.parse<string[]>(text);
+  const quoteError = errors.find((error) => error.type === 'Quotes');
+  if (quoteError)
+    throw new PlanFileError({ code: 'unclosedQuote', rowNumber: (quoteError.row ?? 0) + 1 });
+  return { name: '', rows: data };
+}
+
+async function readVisibleSheets(bytes: Uint8Array): Promise<Table[]> {
+  const workbook = await readWorkbook(bytes).catch((cause: unknown) => {
+    throw new PlanFileError({ code: 'unreadable' }, { cause });
+  });
+  return workbook.worksheets
+    .filter((sheet) => sheet.state === 'visible')
+    .map((sheet) => {
+      const rows: string[][] = [];
+      sheet.eachRow((row, rowNumber) => {
+        rows[rowNumber - 1] = Array.from({ length: row.cellCount }, (_, index) => {
+          const { master } = row.getCell(index + 1);
+          return master.text;
+        });
+      });
+      return { name: sheet.name, rows: Array.from(rows, (row) => row ?? []) };
+    });
+}
+
+export async function readTables(fileName: string, bytes: Uint8Array): Promise<Table[]> {
+  return /\.xls[xm]?$/i.test(fileName) ? readVisibleSheets(bytes) : [readCsv(bytes)];
+}

@@ -1,0 +1,14 @@
+import type { Part } from '@/domain/entities';
+import { listFloors } from '@/domain/rooms';
+import { normalizeText } from '@/domain/text';
+
+/** Lists the plan's floors, or the rooms of `floor`. */
+export function listGroupNames(parts: Part[], kind: 'floor' | 'room', floor: string): string[] {
+  if (kind === 'floor') return listFloors(parts);
+  return [...new Set(parts.filter((part) => part.floor === floor).map((part) => part.room))];
+}
+
+export function filterUsedNames(names: string[], usedNames: string[]): string[] {
+  const used = new Set(usedNames.map(normalizeText));
+  return names.filter((name) => used.has(normalizeText(name)));
+}

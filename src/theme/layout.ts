@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { sizes, spacing } from './theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** A centred column of at most the form width, for a screen whose list scrolls by itself. */
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.formColumn,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+});
