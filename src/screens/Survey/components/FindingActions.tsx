@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/shared/Button';
+import { Text } from '@/components/shared/Text';
+import type { Part } from '@/domain/entities';
+import { isSurveyed } from '@/domain/findings';
+import { spacing } from '@/theme/theme';
+
+import type { PartSurveyState } from '../hooks/usePartSurvey';
+import { SameMaterialSheet } from './SameMaterialSheet';
+
+/** What can be done with a judgement once it is chosen: copy it to other parts, or withdraw it. */
+export function FindingActions({ survey }: { survey: PartSurveyState }) {
+  const { t } = useTranslation();
+  const { form, control, submit } = survey;
+  const judgement = useWatch({ control, name: 'judgement' });
+  const [source, setSource] = useState<Part>();
+  if (!isSurveyed({ judgement })) return null;
+
+  function openSameMaterial(saved: Part): void {
+    Keyboard.dismiss();
+    setSource(saved);
+  }
+
+  function resetJudgement(): void {
+    form.setValue('judgement', 'unsurveyed');
+    form.setValue('level', null);
+    form.setValue('evidence', null);
+  }
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        variant="tinted"
+        icon="copy"
+        label={t('survey.sameMaterial.title')}
+        onPress={() => void submit(openSameMaterial)}
+      />
+      <Text variant="caption" style={styles.hint}>
+        {t('survey.sameMaterial.hint')}
+      </Text>
+      <Button
+        variant="link"
+        icon="rotate-ccw"
+        isCompact
+        label={t('survey.form.resetJudgement')}
+        onPress={resetJudgement}
+      />
+      {source && <SameMaterialSheet source={source} onClose={() => setSource(undefined)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.xs },
+  hint: { textAlign: 'center' },
+});

@@ -1,0 +1,10 @@
+import type { PartSummary } from '@/domain/findings';
+import type { SampleGroup } from '@/domain/samples';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { listSampleGroups } from '@/repositories/samples';
+
+export function useSampleGroups(projectId: string): SampleGroup<PartSummary>[] {
+  return useLiveQuery(['part', 'sample'], (database) => listSampleGroups(database, projectId), [
+    projectId,
+  ]);
+}
