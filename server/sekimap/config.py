@@ -10,10 +10,19 @@ from sqlalchemy.exc import ArgumentError
 
 from sekimap.limits import MAX_FILE_BYTES
 
-REQUIRED_SETTINGS = ("DATABASE_URL", "JWT_SECRET_KEY", "STORAGE_DIRECTORY", "PUBLIC_URL")
+REQUIRED_SETTINGS = (
+    "DATABASE_URL",
+    "JWT_SECRET_KEY",
+    "STORAGE_DIRECTORY",
+    "PUBLIC_URL",
+    "REDIS_URL",
+    "MAIL_SERVER",
+    "MAIL_DEFAULT_SENDER",
+)
 MIN_SECRET_LENGTH = 32
 # MAX_CONTENT_LENGTH also counts the multipart boundaries and the other form fields.
 MULTIPART_ENVELOPE_BYTES = 64 * 1024
+REDIS_TIMEOUTS = {"socket_connect_timeout": 2.0, "socket_timeout": 2.0}
 
 
 class ConfigurationError(SystemExit):
@@ -40,7 +49,41 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "MAX_CONTENT_LENGTH": MAX_FILE_BYTES + MULTIPART_ENVELOPE_BYTES,
         "STORAGE_DIRECTORY": Path(environment["STORAGE_DIRECTORY"]).resolve(),
         "PUBLIC_URL": environment["PUBLIC_URL"].rstrip("/"),
+        "TRUSTED_PROXY_COUNT": parse_integer(environment, "TRUSTED_PROXY_COUNT", default=0),
+        "REDIS_URL": environment["REDIS_URL"],
+        "SOCKETIO_MESSAGE_QUEUE": environment["REDIS_URL"],
+        **load_mail_config(environment),
     }
+
+
+def load_mail_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    uses_ssl = parse_boolean(environment, "MAIL_USE_SSL", default=False)
+    uses_starttls = parse_boolean(environment, "MAIL_USE_TLS", default=not uses_ssl)
+    if uses_ssl and uses_starttls:
+        raise ConfigurationError("MAIL_USE_SSL and MAIL_USE_TLS cannot both be true")
+    return {
+        "MAIL_SERVER": environment["MAIL_SERVER"],
+        "MAIL_PORT": parse_integer(environment, "MAIL_PORT", default=465 if uses_ssl else 587),
+        "MAIL_USE_SSL": uses_ssl,
+        "MAIL_USE_TLS": uses_starttls,
+        "MAIL_USERNAME": environment.get("MAIL_USERNAME", ""),
+        "MAIL_PASSWORD": environment.get("MAIL_PASSWORD", ""),
+        "MAIL_DEFAULT_SENDER": environment["MAIL_DEFAULT_SENDER"],
+    }
+
+
+def parse_boolean(environment: Mapping[str, str], name: str, default: bool) -> bool:
+    value = (environment.get(name) or str(default)).lower()
+    if value not in ("true", "false"):
+        raise ConfigurationError(f"{name} must be true or false")
+    return value == "true"
+
+
+def parse_integer(environment: Mapping[str, str], name: str, default: int) -> int:
+    value = environment.get(name) or str(default)
+    if not value.isdecimal():
+        raise ConfigurationError(f"{name} must be a non-negative integer")
+    return int(value)
 
 
 def parse_database_url(database_url: str) -> URL:

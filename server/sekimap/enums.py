@@ -21,3 +21,5 @@ AsbestosType = Literal[
 ]
 Operation = Literal["create", "update", "delete", "restore"]
 ChangeStatus = Literal["applied", "conflict", "forbidden", "invalid"]
+Language = Literal["en", "ja"]
+DeliveryState = Literal["queued", "sent", "failed"]

@@ -10,6 +10,7 @@ from flask.testing import FlaskClient
 from sekimap.app import create_app
 from sekimap.config import load_config
 from sekimap.database import db
+from sekimap.tasks import get_celery
 from tests.support.companies import OwnerCompany, SurveyProject
 from tests.support.databases import build_environment, create_temporary_database
 from tests.support.devices import Device
@@ -23,7 +24,10 @@ def environment(tmp_path_factory: pytest.TempPathFactory) -> Iterator[dict[str, 
 
 @pytest.fixture(scope="session")
 def app(environment: dict[str, str]) -> Iterator[Flask]:
-    app = create_app(load_config(environment))
+    """Needs no Redis or mail server. The tests of those start their own."""
+    overrides = {"SOCKETIO_MESSAGE_QUEUE": None, "MAIL_SUPPRESS_SEND": True}
+    app = create_app(load_config(environment) | overrides)
+    get_celery(app).conf.task_always_eager = True
     with app.app_context():
         flask_migrate.upgrade()
     yield app

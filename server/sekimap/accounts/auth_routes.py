@@ -15,6 +15,7 @@ from sekimap.accounts.sessions import (
     revoke_session,
     start_session,
 )
+from sekimap.accounts.sign_in_limits import limit_password_attempts
 from sekimap.blueprints import BEARER_SECURITY, create_public_blueprint
 from sekimap.database import db
 from sekimap.errors import ApiError, ErrorCode
@@ -31,10 +32,11 @@ def get_dummy_password_hash() -> str:
 @blueprint.post("/auth/login", responses={200: LoginResponse})
 def log_in(body: LoginRequest) -> dict[str, Any]:
     """Starts a session."""
-    user = find_active_user(body.email)
-    password_hash = user.password_hash if user else get_dummy_password_hash()
-    if not check_password_hash(password_hash, body.password) or user is None:
-        raise ApiError(ErrorCode.INVALID_CREDENTIALS)
+    with limit_password_attempts(body.email):
+        user = find_active_user(body.email)
+        password_hash = user.password_hash if user else get_dummy_password_hash()
+        if not check_password_hash(password_hash, body.password) or user is None:
+            raise ApiError(ErrorCode.INVALID_CREDENTIALS)
     return start_session(user).model_dump()
 
 

@@ -4,6 +4,7 @@ from sekimap.models.accounts import Company, RevokedSession, User
 from sekimap.models.base import Base, EditableRecord, ProjectRecord, SyncedRow
 from sekimap.models.drawings import Drawing, Plot, Shape
 from sekimap.models.files import StoredFile
+from sekimap.models.invitations import Invitation, MailedCode, PasswordReset
 from sekimap.models.projects import Client, Project
 from sekimap.models.reports import GovReport, ReportFile
 from sekimap.models.survey import Part, Photo, Sample
@@ -17,7 +18,10 @@ __all__ = [
     "Drawing",
     "EditableRecord",
     "GovReport",
+    "Invitation",
+    "MailedCode",
     "Part",
+    "PasswordReset",
     "Photo",
     "Plot",
     "Project",

@@ -35,4 +35,7 @@ def build_environment(database_url: str, storage_directory: Path) -> dict[str, s
         "JWT_SECRET_KEY": secrets.token_hex(32),
         "STORAGE_DIRECTORY": str(storage_directory),
         "PUBLIC_URL": "https://sekimap.example",
+        "REDIS_URL": "memory://",
+        "MAIL_SERVER": "localhost",
+        "MAIL_DEFAULT_SENDER": "Sekimap <no-reply@sekimap.example>",
     }
