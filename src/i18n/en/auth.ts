@@ -27,8 +27,11 @@ export const auth = {
     newHere: 'New here?',
     useInvitation: 'Use an invitation',
     expiredTitle: 'Please sign in again',
-    expiredMessage:
-      'Your session has ended. Work that was not sent is kept on this device and goes out when you sign in.',
+    expiredMessage: 'Your session has ended. Your work is still on this device.',
+    unsentMessage_one:
+      'Your session has ended. {{count}} unsent change is kept on this device and goes out when you sign in.',
+    unsentMessage_other:
+      'Your session has ended. {{count, number}} unsent changes are kept on this device and go out when you sign in.',
   },
   invitation: {
     title: 'Use an invitation',

@@ -30,8 +30,9 @@ export const auth: Translation<typeof source> = {
     newHere: 'はじめての方は',
     useInvitation: '招待コードを入力',
     expiredTitle: 'もう一度ログインしてください',
-    expiredMessage:
-      'ログインの有効期限が切れました。同期待ちのデータはこの端末に残っており、ログイン後に送信されます。',
+    expiredMessage: 'ログインの有効期限が切れました。データはこの端末に残っています。',
+    unsentMessage_other:
+      'ログインの有効期限が切れました。同期待ちの{{count, number}}件はこの端末に残っており、ログイン後に送信されます。',
   },
   invitation: {
     title: '招待コードを入力',

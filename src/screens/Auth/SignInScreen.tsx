@@ -19,12 +19,12 @@ import { AuthLayout } from './components/AuthLayout';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const signIn = useSession((session) => session.signIn);
-  const isExpired = useSession((session) => session.isExpired);
+  const expiredAccount = useSession((session) => session.expiredAccount);
   const passwordInput = useRef<TextInput>(null);
   const { control, getValues, submit, isSubmitting, error } = useRequestForm({
     operation: 'auth.signIn',
     schema: signInSchema,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: expiredAccount?.email ?? '', password: '' },
     send: ({ email, password }) => signIn(email, password),
   });
 
@@ -33,11 +33,15 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       title={t('auth.signIn.title')}
       footer={<InvitationLink onPress={() => navigation.navigate('Invitation')} />}
     >
-      {isExpired && (
+      {expiredAccount && (
         <Notice
           icon="clock"
           title={t('auth.signIn.expiredTitle')}
-          message={t('auth.signIn.expiredMessage')}
+          message={
+            expiredAccount.pendingCount > 0
+              ? t('auth.signIn.unsentMessage', { count: expiredAccount.pendingCount })
+              : t('auth.signIn.expiredMessage')
+          }
         />
       )}
       <EmailField

@@ -8,7 +8,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { formatByteSize } from '@/i18n/format';
 import { useLanguage } from '@/i18n/LanguageProvider';
 import { useServices } from '@/platform/ServicesContext';
-import { getAccountDirectory } from '@/sync/files/transfer';
 
 type StorageUsage = { usedBytes: number; freeBytes: number } | 'loading' | 'failed';
 
@@ -16,18 +15,18 @@ export function StorageRow() {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const { files, reporter } = useServices();
-  const userId = useAccount().user.id;
+  const directory = useAccount().fileTransfers.getAccountDirectory();
   const [usage, setUsage] = useState<StorageUsage>('loading');
 
   useEffect(() => {
-    Promise.all([files.getDirectorySize(getAccountDirectory(userId)), files.getFreeBytes()]).then(
+    Promise.all([files.getDirectorySize(directory), files.getFreeBytes()]).then(
       ([usedBytes, freeBytes]) => setUsage({ usedBytes, freeBytes }),
       (error: unknown) => {
         reporter.recordError(error, 'account.measureStorage');
         setUsage('failed');
       },
     );
-  }, [files, reporter, userId]);
+  }, [files, reporter, directory]);
 
   const title = t('people.account.storage');
   if (usage === 'loading' || usage === 'failed') {
