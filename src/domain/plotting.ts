@@ -1,7 +1,8 @@
-/** Decides which drawing and part the plot screen shows next. */
+/** Markers, and the order in which the plot screen visits drawings and parts. */
 import type { Drawing, Part, Plot, Point } from './entities';
 import { isSameFloor } from './floors';
 import { isInsidePolygon } from './geometry';
+import { findTouchedIndex, type Frame } from './viewport';
 
 export interface Marker {
   plot: Plot;
@@ -20,6 +21,15 @@ export function buildMarkers(plots: Plot[], partById: Map<string, Part>): Marker
   });
 }
 
+export function findTouchedMarker(
+  markers: Marker[],
+  touch: Point,
+  frame: Frame,
+): Marker | undefined {
+  const points = markers.map(({ plot }) => getPlotPoint(plot));
+  return markers[findTouchedIndex(points, touch, frame)];
+}
+
 /**
  * Prefers a drawing that has a marker of `part`, then one of its floor. Among equals, the open
  * drawing stays.
@@ -28,14 +38,14 @@ export function chooseDrawing(
   part: Part,
   drawings: Drawing[],
   plots: Plot[],
-  openDrawing: Drawing | undefined,
-): Drawing | undefined {
-  const candidates = openDrawing ? [openDrawing, ...drawings] : drawings;
+  openDrawing: Drawing,
+): Drawing {
+  const candidates = [openDrawing, ...drawings];
   const partPlots = plots.filter(({ partId }) => partId === part.id);
   return (
     candidates.find(({ id }) => partPlots.some(({ drawingId }) => drawingId === id)) ??
     candidates.find(({ floor }) => isSameFloor(floor, part.floor)) ??
-    candidates[0]
+    openDrawing
   );
 }
 

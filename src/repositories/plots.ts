@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, count, eq, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { plots } from '@/db/schema';
+import { parts, plots } from '@/db/schema';
 import type { Drawing, Part, Plot, Point } from '@/domain/entities';
 
 import type { RepositoryContext } from './context';
@@ -32,6 +32,16 @@ export function listPlottedPartIds(database: Database, projectId: string): Set<s
     .where(eq(plots.projectId, projectId))
     .all();
   return new Set(rows.map(({ partId }) => partId));
+}
+
+export function countUnplottedParts(database: Database, projectId: string): number {
+  const [{ partCount }] = database
+    .select({ partCount: count() })
+    .from(parts)
+    .leftJoin(plots, eq(plots.partId, parts.id))
+    .where(and(eq(parts.projectId, projectId), isNull(plots.id)))
+    .all();
+  return partCount;
 }
 
 export function createPlot(

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { FilePlaceholder } from '@/components/files/FilePlaceholder';
-import { useDrawingRaster } from '@/components/files/useFileUri';
+import { useDrawingRaster } from '@/components/files/useDrawingRaster';
 import type { Drawing, Point } from '@/domain/entities';
 import { fitDrawing, type Frame, type Size } from '@/domain/viewport';
 import { colors } from '@/theme/theme';

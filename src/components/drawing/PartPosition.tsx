@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FilePlaceholder } from '@/components/files/FilePlaceholder';
-import { useDrawingRaster } from '@/components/files/useFileUri';
+import { useDrawingRaster } from '@/components/files/useDrawingRaster';
 import { Badge } from '@/components/shared/Badge';
 import { Button } from '@/components/shared/Button';
 import { Icon } from '@/components/shared/Icon';

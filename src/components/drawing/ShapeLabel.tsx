@@ -14,6 +14,7 @@ const LEVEL_LABEL = { offset: 6, width: 24, height: 16, fontSize: 11 };
 interface ShapeLabelProps {
   shape: MapShape;
   symbolScale?: number;
+  isSelected?: boolean;
 }
 
 export function hasLabel({ kind }: MapShape): boolean {
@@ -21,7 +22,7 @@ export function hasLabel({ kind }: MapShape): boolean {
 }
 
 /** The text of a text shape, or the level of an impact area, placed at its parent's origin. */
-export function ShapeLabel({ shape, symbolScale = 1 }: ShapeLabelProps) {
+export function ShapeLabel({ shape, symbolScale = 1, isSelected }: ShapeLabelProps) {
   if (shape.kind === 'impact') {
     return shape.level && <LevelLabel level={shape.level} symbolScale={symbolScale} />;
   }
@@ -35,6 +36,7 @@ export function ShapeLabel({ shape, symbolScale = 1 }: ShapeLabelProps) {
         style={[
           styles.text,
           styles.shapeText,
+          isSelected && styles.selectedText,
           {
             fontSize: SHAPE_TEXT.fontSize * symbolScale,
             lineHeight: SHAPE_TEXT.lineHeight * symbolScale,
@@ -82,4 +84,5 @@ const styles = StyleSheet.create({
   box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   text: { fontWeight: '700', textAlign: 'center' },
   shapeText: { backgroundColor: colors.surfaceTranslucent },
+  selectedText: { borderWidth: 2, borderColor: colors.accent, borderRadius: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { getSignedArea } from '@/domain/geometry';
 import { getVertices, isClosedKind } from '@/domain/shapes';
 import { toScreenPoints, type Frame } from '@/domain/viewport';
 
+const HANDLE_RADIUS = 8;
 const ARROWHEAD_LENGTH = 14;
 const ARROWHEAD_ANGLE = Math.PI / 6;
 
@@ -14,10 +15,14 @@ export function buildPolylinePath(screenPoints: Point[]): string {
     .join('');
 }
 
-export function buildCirclesPath(centers: Point[], radius: number): string {
+/** Returns a circle around each of `points`. */
+export function buildHandlesPath(points: Point[], frame: Frame): string {
   'worklet';
-  const arcs = `a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
-  return centers.map(([x, y]) => buildPolylinePath([[x - radius, y]]) + arcs).join('');
+  const arc = `a${HANDLE_RADIUS} ${HANDLE_RADIUS} 0 1 0`;
+  const circle = `${arc} ${2 * HANDLE_RADIUS} 0${arc} ${-2 * HANDLE_RADIUS} 0`;
+  return toScreenPoints(points, frame)
+    .map(([x, y]) => buildPolylinePath([[x - HANDLE_RADIUS, y]]) + circle)
+    .join('');
 }
 
 function buildArrowheadPath(tail: Point, tip: Point, length: number): string {

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DrawingCanvas } from '@/components/drawing/DrawingCanvas';
+import { useMapContent } from '@/components/drawing/mapContent';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { FilterChips } from '@/components/shared/Chip';
+import type { Drawing, Point } from '@/domain/entities';
+import { isProjectReadOnly } from '@/domain/permissions';
+import { findTouchedMarker } from '@/domain/plotting';
+import type { Frame } from '@/domain/viewport';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import type { ProjectTabProps } from '@/navigation/ProjectTabs';
+import { listDrawings } from '@/repositories/drawings';
+import { countUnplottedParts } from '@/repositories/plots';
+import { spacing } from '@/theme/theme';
+
+import { MapKey } from './components/MapKey';
+import { NoDrawings } from './components/NoDrawings';
+import { SharePdfButton } from './components/SharePdfButton';
+
+export function MapTab({ project }: ProjectTabProps) {
+  const drawings = useLiveQuery(['drawing'], (database) => listDrawings(database, project.id), [
+    project.id,
+  ]);
+  if (drawings.length === 0)
+    return <NoDrawings projectId={project.id} isReadOnly={isProjectReadOnly(project)} />;
+  return <LocationMap project={project} drawings={drawings} />;
+}
+
+function LocationMap({ project, drawings }: ProjectTabProps & { drawings: Drawing[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const { bottom } = useSafeAreaInsets();
+  const [drawingId, setDrawingId] = useState<string>();
+  const drawing = drawings.find(({ id }) => id === drawingId) ?? drawings[0];
+  const content = useMapContent(drawing);
+  const unplottedCount = useLiveQuery(
+    ['part', 'plot'],
+    (database) => countUnplottedParts(database, project.id),
+    [project.id],
+  );
+
+  function openTouchedPart(point: Point, frame: Frame): void {
+    const marker = findTouchedMarker(content.markers, point, frame);
+    if (marker) navigation.navigate('PartSurvey', { partId: marker.part.id });
+  }
+
+  return (
+    <View style={[styles.tab, isTablet && { paddingBottom: bottom + spacing.lg }]}>
+      <View style={styles.toolbar}>
+        <View style={styles.fill}>
+          <FilterChips
+            label={t('map.chooseDrawing')}
+            options={drawings.map(({ id, name }) => ({ value: id, label: name }))}
+            value={drawing.id}
+            onChange={setDrawingId}
+          />
+        </View>
+        <SharePdfButton projectName={project.name} drawing={drawing} markers={content.markers} />
+      </View>
+      <Card isList style={styles.fill}>
+        <DrawingCanvas drawing={drawing} {...content} onTap={openTouchedPart} />
+        <MapKey />
+      </Card>
+      {!isProjectReadOnly(project) && (
+        <View style={styles.actions}>
+          <Button
+            variant={unplottedCount > 0 ? 'primary' : 'secondary'}
+            icon="map-pin"
+            label={
+              unplottedCount > 0
+                ? t('map.tab.plotUnplotted', { count: unplottedCount })
+                : t('map.tab.plot')
+            }
+            onPress={() =>
+              navigation.navigate('DrawingPlot', { projectId: project.id, drawingId: drawing.id })
+            }
+            style={!isTablet && styles.action}
+          />
+          <Button
+            variant={unplottedCount > 0 ? 'secondary' : 'primary'}
+            icon="edit-3"
+            label={t('map.tab.edit')}
+            onPress={() => navigation.navigate('MapEditor', { drawingId: drawing.id })}
+            style={!isTablet && styles.action}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,144 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { indexParts } from '@/components/drawing/mapContent';
+import type { Drawing, Part, Point } from '@/domain/entities';
+import {
+  buildMarkers,
+  chooseDrawing,
+  findFocusPoint,
+  findNextUnplottedPart,
+  sortByFloorFirst,
+  type Marker,
+} from '@/domain/plotting';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { listParts } from '@/repositories/parts';
+import { createPlot } from '@/repositories/plots';
+import {
+  createRecord,
+  deleteRecord,
+  listProjectRecords,
+  updateRecord,
+} from '@/repositories/records';
+
+export interface PlotSessionOptions {
+  projectId: string;
+  /** At least one. */
+  drawings: Drawing[];
+  partId?: string;
+  drawingId?: string;
+}
+
+/** What the plot screen shows. */
+interface PlotView {
+  drawingId: string;
+  partId?: string;
+  focusPoint?: Point;
+  /** The marker that shows its delete button. */
+  selectedPlotId?: string;
+  /** The marker placed last. It stays editable after the next part has become current. */
+  placedPlotId?: string;
+}
+
+/** The state and the writes of the plot screen. Every change is saved at once. */
+export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionOptions) {
+  const { t } = useTranslation();
+  const { context } = useAccount();
+  const parts = useLiveQuery(['part'], (database) => listParts(database, projectId), [projectId]);
+  const plots = useLiveQuery(
+    ['plot'],
+    (database) => listProjectRecords(database, 'plot', projectId),
+    [projectId],
+  );
+  const partById = indexParts(parts);
+  const markers = buildMarkers(plots, partById);
+  const plottedPartIds = new Set(plots.map(({ partId }) => partId));
+  const unplottedParts = parts.filter(({ id }) => !plottedPartIds.has(id));
+
+  function getDrawing(drawingId: string | undefined): Drawing {
+    return drawings.find(({ id }) => id === drawingId) ?? drawings[0];
+  }
+
+  function getPartView(part: Part, openDrawing: Drawing): PlotView {
+    const drawingId = chooseDrawing(part, drawings, plots, openDrawing).id;
+    const drawingMarkers = markers.filter(({ plot }) => plot.drawingId === drawingId);
+    return { drawingId, partId: part.id, focusPoint: findFocusPoint(part, drawingMarkers) };
+  }
+
+  function getInitialView(): PlotView {
+    const openDrawing = getDrawing(initial.drawingId);
+    const part = initial.partId
+      ? partById.get(initial.partId)
+      : sortByFloorFirst(unplottedParts, openDrawing.floor)[0];
+    return part ? getPartView(part, openDrawing) : { drawingId: openDrawing.id };
+  }
+
+  const [view, setView] = useState(getInitialView);
+  const [isAutoAdvancing, setIsAutoAdvancing] = useState(initial.partId === undefined);
+  const drawing = getDrawing(view.drawingId);
+  const currentPart = view.partId ? partById.get(view.partId) : undefined;
+  const placedMarker = markers.find(({ plot }) => plot.id === view.placedPlotId);
+
+  const place = useAction('plot.create', (point: Point) => {
+    if (!currentPart) return;
+    const placedPlotId = createPlot(context, drawing, currentPart, point).id;
+    if (!isAutoAdvancing) {
+      setView({ ...view, placedPlotId, selectedPlotId: placedPlotId });
+      return;
+    }
+    const nextPart = findNextUnplottedPart(unplottedParts, currentPart);
+    const drawingId = nextPart ? chooseDrawing(nextPart, drawings, plots, drawing).id : drawing.id;
+    setView({ drawingId, partId: nextPart?.id, placedPlotId });
+  });
+
+  const move = useAction('plot.move', ({ plot }: Marker, [x, y]: Point) =>
+    updateRecord(context, 'plot', plot, { x, y }),
+  );
+
+  const restore = useAction('plot.restore', ({ plot }: Marker) =>
+    createRecord(context, 'plot', plot, plot.id),
+  );
+
+  const remove = useAction('plot.delete', (marker: Marker) => {
+    deleteRecord(context, 'plot', marker.plot);
+    setView({ drawingId: marker.plot.drawingId, partId: marker.part.id });
+    const toastId = toast(t('map.plot.markerDeleted', { partNumber: marker.part.partNumber }), {
+      action: {
+        label: t('action.undo'),
+        onClick: () => {
+          toast.dismiss(toastId);
+          void restore.run(marker);
+        },
+      },
+    });
+  });
+
+  return {
+    ...view,
+    drawing,
+    plots,
+    currentPart,
+    placedMarker,
+    isCurrentPartPlotted: currentPart !== undefined && plottedPartIds.has(currentPart.id),
+    partsByFilter: {
+      unplotted: sortByFloorFirst(unplottedParts, drawing.floor),
+      plotted: sortByFloorFirst(
+        parts.filter(({ id }) => plottedPartIds.has(id)),
+        drawing.floor,
+      ),
+    },
+    isAutoAdvancing,
+    setIsAutoAdvancing,
+    selectPart: (part: Part) => setView(getPartView(part, drawing)),
+    selectDrawing: ({ id }: Drawing) => setView({ drawingId: id, partId: view.partId }),
+    selectPlot: (selectedPlotId: string | undefined) => setView({ ...view, selectedPlotId }),
+    placeMarker: place.run,
+    moveMarker: move.run,
+    deleteMarker: remove.run,
+  };
+}
+
+export type PlotSession = ReturnType<typeof usePlotSession>;
