@@ -1,5 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { copyPdfjsData } = require('./pdfjs.config');
+
+copyPdfjsData(__dirname);
+
 const config = getDefaultConfig(__dirname);
 // Drizzle's generated migrations import .sql files.
 config.resolver.sourceExts.push('sql');

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { imageService } from '@/platform/native/imageService';
 import { pickers } from '@/platform/native/pickers';
+import { PdfRasterizer } from '@/platform/pdf/PdfRasterizer';
 import type { Services } from '@/platform/services';
 import { createLiveUpdates } from '@/sync/liveUpdates';
 
@@ -38,6 +39,6 @@ export function createPreviewServices(): Services {
     openSettings: async () => alert("Allow the camera in the browser's site settings."),
     DatePicker,
     PdfViewer,
-    PdfRasterizer: () => null,
+    PdfRasterizer,
   };
 }

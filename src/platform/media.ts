@@ -1,13 +1,15 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
-import type { CalendarDate } from '@/domain/entities';
+import type { CalendarDate, Instant } from '@/domain/entities';
 
 /** `uri` can be short-lived, so the caller copies the file at once. */
 export interface PickedFile {
   uri: string;
   name: string;
   mime: string;
+  /** When a library photo was taken, if its EXIF data says so. */
+  takenAt?: Instant;
 }
 
 /** Each picker resolves to an empty list when the user cancels. */

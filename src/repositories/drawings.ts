@@ -27,11 +27,12 @@ export function countDrawingContents(
   return { plotCount: countRecords('plot'), shapeCount: countRecords('shape') };
 }
 
-/** Lists the keys of `drawings` whose files are not on the device, the large originals last. */
+export function listDrawingFileKeys(drawing: Drawing): string[] {
+  return [drawing.thumbnailFileKey, drawing.rasterFileKey, drawing.fileKey];
+}
+
+/** Lists the keys of `drawings` whose files are not on the device. */
 export function listMissingFileKeys(database: Database, drawings: Drawing[]): string[] {
-  const fileKeys = new Set([
-    ...drawings.flatMap((drawing) => [drawing.thumbnailFileKey, drawing.rasterFileKey]),
-    ...drawings.map((drawing) => drawing.fileKey),
-  ]);
+  const fileKeys = new Set(drawings.flatMap(listDrawingFileKeys));
   return [...fileKeys].filter((fileKey) => !getLocalFile(database, fileKey));
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FileImage } from '@/components/files/FileImage';
-import { UPLOAD_APPEARANCE, useUploadStatus } from '@/components/files/useUploadStatus';
+import { useUploadStatus } from '@/components/files/useUploadStatus';
 import { Icon } from '@/components/shared/Icon';
 import { ProgressBar } from '@/components/shared/ProgressBar';
 import { Touchable } from '@/components/shared/Touchable';
@@ -22,8 +22,7 @@ interface PhotoTileProps {
 /** A thumbnail with its upload state. */
 export function PhotoTile({ photo, photoNumber, size = TILE_SIZE, onPress }: PhotoTileProps) {
   const { t } = useTranslation();
-  const { status, fraction } = useUploadStatus(listPhotoFileKeys(photo));
-  const { tone, icon } = UPLOAD_APPEARANCE[status];
+  const { status, tone, icon, fraction } = useUploadStatus(listPhotoFileKeys(photo));
   const statusLabel = t(`camera.upload.${status}`);
   return (
     <Touchable

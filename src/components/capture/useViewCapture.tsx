@@ -14,7 +14,7 @@ interface CaptureOptions extends Composition {
   quality: number;
 }
 
-interface ViewCapture {
+export interface ViewCapture {
   /** Writes the composition as a JPEG to the cache. Calls must not overlap. */
   captureElement(options: CaptureOptions): Promise<ImageFile>;
   /** The off-screen surface. Render it anywhere outside a sheet. */

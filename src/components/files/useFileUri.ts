@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import { ApiError } from '@/api/ApiError';
-import type { Drawing } from '@/domain/entities';
 import { LOW_STORAGE_BYTES } from '@/domain/limits';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/platform/ServicesContext';
 import { getLocalFile } from '@/repositories/localFiles';
 import { useSyncStatus } from '@/store/useSyncStatus';
+import { reportError } from '@/sync/errorReports';
 
 /** No sync event announces a finished upload, so a missing file is requested again. */
 const RETRY_INTERVAL_MS = 15_000;
@@ -65,7 +65,7 @@ export function useFileUri(
         return { status: 'ready', uri: await files.getUri(path) };
       } catch (error) {
         const status = classifyDownloadError(error);
-        if (status === 'failed') reporter.recordError(error, 'file.download');
+        if (status === 'failed') reportError(reporter, error, 'file.download');
         return { status };
       }
     }
@@ -106,10 +106,4 @@ export function useFileUri(
   if (outcome?.status === 'ready') return outcome;
   if (!isReachable) return { status: 'offline', retry };
   return outcome ? { status: outcome.status, retry } : { status: 'loading', fraction };
-}
-
-/** Resolves the image of a drawing. It warns before a download when storage is low. */
-export function useDrawingRaster(drawing: Drawing | undefined): FileState {
-  const file = drawing && { fileKey: drawing.rasterFileKey, projectId: drawing.projectId };
-  return useFileUri(file, { shouldCheckStorage: true });
 }

@@ -5,6 +5,7 @@ import { Linking } from 'react-native';
 import { parseEnvironment } from '@/config/environment';
 import { createLiveUpdates } from '@/sync/liveUpdates';
 
+import { PdfRasterizer } from '../pdf/PdfRasterizer';
 import type { Services } from '../services';
 import { openDatabase } from './database';
 import { DatePicker } from './DatePicker';
@@ -41,6 +42,6 @@ export function createNativeServices(): Services {
     openSettings: () => Linking.openSettings(),
     DatePicker,
     PdfViewer,
-    PdfRasterizer: () => null,
+    PdfRasterizer,
   };
 }

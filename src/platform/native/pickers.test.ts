@@ -31,3 +31,13 @@ test('an image without a name is named after its URI', async () => {
     { uri: 'file:///cache/1.heic', name: '1.heic', mime: 'image/heic' },
   ]);
 });
+
+test('a library photo carries the time at which it was taken', async () => {
+  const exif = { DateTimeOriginal: '2026:05:01 09:30:00' };
+  const asset = { uri: 'file:///cache/photo.jpg', width: 4, height: 3, exif };
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+  const [file] = await pickers.pickImages({ allowsMultiple: false });
+
+  expect(file?.takenAt).toBe(new Date(2026, 4, 1, 9, 30).toISOString());
+});
