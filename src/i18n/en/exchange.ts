@@ -1,1 +1,33 @@
-export const exchange = {};
+export const exchange = {
+  heading: 'Exchanged files',
+  upload: 'Upload',
+  emptyTitle: 'No files yet',
+  emptyMessage: 'Upload a report or a lab result for everyone on this project.',
+  emptyArchivedMessage: 'No file was exchanged on this project.',
+  offlineNotice: 'Uploading and downloading need a connection.',
+  version: 'v{{version}}',
+  sending: 'Sending',
+  otherUploader: 'Another company',
+  notDownloaded: 'Not downloaded',
+  downloaded: 'On this device',
+  uploading: 'Uploading',
+  downloading: 'Downloading',
+  uploaded: 'Uploaded to exchanged files',
+  confirmTitle: 'Send “{{fileName}}”?',
+  confirmPartners: 'Your company and these partners will see it: {{partners}}.',
+  confirmNoPartners:
+    'Your company will see it, and so will any partner assigned to this project later.',
+  confirmAction: 'Send',
+  listSeparator: ', ',
+  error: {
+    uploadOffline: 'Uploading needs a connection.',
+    downloadOffline: 'Downloading needs a connection.',
+    tooLarge: 'This file is larger than 50 MB, so it cannot be exchanged.',
+    forbidden: 'You can no longer upload files to this project.',
+    uploadFailed: 'Could not upload the file. Try again.',
+    notOnServer: 'This file is not on the server. Ask its sender to upload it again.',
+    downloadFailed:
+      'Could not download the file. Check the free space on this device and try again.',
+    noViewer: 'No app on this device opens this file. Use Share instead.',
+  },
+};

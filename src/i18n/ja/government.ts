@@ -1,4 +1,67 @@
 import type { government as source } from '../en/government';
 import type { Translation } from '../translation';
 
-export const government: Translation<typeof source> = {};
+export const government: Translation<typeof source> = {
+  section: { works: '工事', contractor: '元請業者', orderer: '発注者', survey: '調査・分析' },
+  field: {
+    workType: '工事の種類',
+    workStart: '工事開始日',
+    workEnd: '工事終了日',
+    permitNo: '許可番号',
+    workOutline: '工事の概要',
+    contractSum: '請負金額（円）',
+    workSupervisor: '石綿作業主任者',
+    contractorName: '元請業者の名称',
+    contractorCorpNo: '法人番号',
+    contractorAddress: '元請業者の住所',
+    contractorRepresentative: '元請業者の代表者',
+    contractorPhone: '元請業者の電話番号',
+    labourInsuranceNo: '労働保険番号',
+    ordererName: '発注者の名称',
+    ordererAddress: '発注者の住所',
+    ordererRepresentative: '発注者の代表者',
+    surveyorName: '調査者の氏名',
+    surveyorQualNo: '調査者の資格者番号',
+    surveyEndDate: '事前調査の終了日',
+    analystName: '分析者の氏名',
+    labName: '分析機関',
+  },
+  digitHint: '数字{{digitCount}}桁',
+  checkDigitWarning:
+    'チェックデジットが一致しません。入力をご確認ください。このままでも出力できます。',
+  issuesTitle_other: '出力前に修正が必要な項目：{{count}}件',
+  showAllIssues: '{{count}}件すべて表示',
+  issue: {
+    missing: '{{label}}が未入力です',
+    notDigits: '{{label}}は数字{{digitCount}}桁です',
+    digitCount: '{{label}}は数字{{digitCount}}桁です',
+    amount: '{{label}}が整数ではありません',
+    phone: '{{label}}の形式が違います',
+    startInPast: '工事開始日が過去の日付です',
+    endBeforeStart: '工事終了日が開始日より前です',
+  },
+  error: {
+    missing: 'CSVの出力に必要です。',
+    notDigits: '数字{{digitCount}}桁で入力してください。',
+    tooFewDigits_other: '現在{{count}}桁です。{{digitCount}}桁すべて入力してください。',
+    tooManyDigits: '現在{{count}}桁です。{{digitCount}}桁で入力してください。',
+    amount: '円単位の整数で入力してください（例：1,500,000）。',
+    phone: '市外局番から10桁または11桁で入力してください。',
+    startInPast: '今日以降の日付を選んでください。',
+    endBeforeStart: '開始日以降の日付を選んでください。',
+  },
+  readyTitle: '出力できます',
+  readyMessage_other: '石綿あり・みなし含有の{{count, number}}箇所をCSVに出力します。',
+  noRowsTitle: '出力する箇所がありません',
+  noRowsMessage: '石綿あり・みなし含有の箇所がないため、CSVは見出し行のみになります。',
+  undeterminedTitle: '調査が完了していません',
+  undeterminedMessage:
+    '未調査 {{unsurveyed, number}}箇所、分析待ち {{pendingAnalysis, number}}箇所はCSVに含まれませんが、石綿を含む可能性があります。',
+  export: 'CSVを出力',
+  exportAnyway: 'このまま出力',
+  categories: {
+    heading: '建材の種類ごとの結果',
+    partCount_other: '{{count, number}}箇所',
+    noParts: '該当なし',
+  },
+};

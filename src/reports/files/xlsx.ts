@@ -46,13 +46,14 @@ export function createSheetName(workbook: Workbook, title: string): string {
     'history',
     ...workbook.worksheets.map(({ name }) => name.toLowerCase()),
   ]);
-  const baseName = title.replace(/[\\/?*:[\]\s]+/g, ' ').replace(ESCAPE_START_PATTERN, ' ');
+  // exceljs does not escape an apostrophe in the range of the repeated rows.
+  const baseName = title.replace(/[\\/?*:[\]'\s]+/g, ' ').replace(ESCAPE_START_PATTERN, ' ');
   for (let copyNumber = 1; ; copyNumber += 1) {
     const suffix = copyNumber === 1 ? '' : ` (${copyNumber})`;
     const stem = baseName
       .slice(0, MAX_SHEET_NAME_LENGTH - suffix.length)
       .replace(INVALID_XML_PATTERN, '')
-      .replace(/^[' ]+|[' ]+$/g, '');
+      .trim();
     const name = `${stem}${suffix}`.trim();
     if (!reservedNames.has(name.toLowerCase())) return name;
   }

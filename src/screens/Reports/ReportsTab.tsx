@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ScrollColumn } from '@/components/shared/ScrollColumn';
+import { isCompanyMember } from '@/domain/permissions';
+import { useAccount } from '@/hooks/useAccount';
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import type { ProjectTabProps } from '@/navigation/ProjectTabs';
+import { listParts } from '@/repositories/parts';
+import { countOpenParts } from '@/repositories/reportData';
+import { spacing } from '@/theme/theme';
+
+import { CreateSection } from './components/CreateSection';
+import { ExchangeSection } from './components/ExchangeSection';
+import { OpenPartsNotice } from './components/OpenPartsNotice';
+
+export function ReportsTab({ project }: ProjectTabProps) {
+  const { user } = useAccount();
+  if (isCompanyMember(user)) return <MemberReports project={project} />;
+  return (
+    <ScrollColumn>
+      <ExchangeSection project={project} />
+    </ScrollColumn>
+  );
+}
+
+function MemberReports({ project }: ProjectTabProps) {
+  const isTablet = useIsTablet();
+  const parts = useLiveQuery(['part'], (database) => listParts(database, project.id), [project.id]);
+  const counts = useLiveQuery(['plot'], (database) => countOpenParts(database, project.id, parts), [
+    project.id,
+    parts,
+  ]);
+  return (
+    <ScrollColumn contentStyle={isTablet && styles.fullWidth}>
+      <OpenPartsNotice projectId={project.id} counts={counts} />
+      <View style={isTablet ? styles.panes : styles.stack}>
+        <View style={isTablet && styles.createPane}>
+          <CreateSection project={project} parts={parts} />
+        </View>
+        <View style={isTablet && styles.exchangePane}>
+          <ExchangeSection project={project} />
+        </View>
+      </View>
+    </ScrollColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullWidth: { maxWidth: '100%' },
+  stack: { gap: spacing.sm },
+  panes: { flexDirection: 'row', gap: spacing.lg },
+  createPane: { flex: 4 },
+  exchangePane: { flex: 5 },
+});
