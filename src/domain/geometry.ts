@@ -22,6 +22,14 @@ export function clampPoint([x, y]: Point): Point {
   return [clampNumber(x, 0, 1), clampNumber(y, 0, 1)];
 }
 
+/** Returns the point at `index`, which wraps around as on a closed outline. */
+export function getVertex(points: Point[], index: number): Point {
+  'worklet';
+  const vertex = points[index % points.length];
+  if (!vertex) throw new RangeError(`No vertex ${index} among ${points.length} points`);
+  return vertex;
+}
+
 export function isOnDrawing([x, y]: Point): boolean {
   return x >= 0 && x <= 1 && y >= 0 && y <= 1;
 }
@@ -46,7 +54,7 @@ export function getSegmentDistance(point: Point, from: Point, to: Point): number
 export function getOutlineDistance(point: Point, polygon: Point[]): number {
   'worklet';
   const distances = polygon.map((vertex, index) =>
-    getSegmentDistance(point, vertex, polygon[(index + 1) % polygon.length]),
+    getSegmentDistance(point, vertex, getVertex(polygon, index + 1)),
   );
   return Math.min(...distances);
 }
@@ -69,7 +77,7 @@ export function findNearestIndex(points: Point[], target: Point, maxDistance: nu
 export function getSignedArea(polygon: Point[]): number {
   'worklet';
   const doubledArea = polygon.reduce((sum, [x, y], index) => {
-    const [nextX, nextY] = polygon[(index + 1) % polygon.length];
+    const [nextX, nextY] = getVertex(polygon, index + 1);
     return sum + x * nextY - nextX * y;
   }, 0);
   return doubledArea / 2;
@@ -78,7 +86,7 @@ export function getSignedArea(polygon: Point[]): number {
 export function isInsidePolygon([x, y]: Point, polygon: Point[]): boolean {
   'worklet';
   const crossedEdges = polygon.filter(([fromX, fromY], index) => {
-    const [toX, toY] = polygon[(index + 1) % polygon.length];
+    const [toX, toY] = getVertex(polygon, index + 1);
     return fromY > y !== toY > y && x < fromX + ((y - fromY) * (toX - fromX)) / (toY - fromY);
   });
   return crossedEdges.length % 2 === 1;
@@ -107,13 +115,19 @@ export function isAxisAlignedRectangle(polygon: Point[]): boolean {
   return (
     polygon.length === 4 &&
     polygon.every(([x, y], index) => {
-      const [nextX, nextY] = polygon[(index + 1) % 4];
+      const [nextX, nextY] = getVertex(polygon, index + 1);
       return x === nextX || y === nextY;
     })
   );
 }
 
-/** Moves `points` by the offset from `from` to `to`, and stops them at the edge of the drawing. */
+/** Moves `point` by the offset from `from` to `to`, and stops it at the edge of the drawing. */
+export function translatePoint([x, y]: Point, from: Point, to: Point): Point {
+  'worklet';
+  return clampPoint([x + to[0] - from[0], y + to[1] - from[1]]);
+}
+
+/** Like `translatePoint`, but all `points` stop together, so a shape keeps its form. */
 export function translatePoints(points: Point[], from: Point, to: Point): Point[] {
   'worklet';
   const { left, top, right, bottom } = getBounds(points);

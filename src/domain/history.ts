@@ -15,12 +15,14 @@ export function pushState<State>({ past, present }: History<State>, state: State
 
 export function undoState<State>(history: History<State>): History<State> {
   const { past, present, future } = history;
-  if (past.length === 0) return history;
-  return { past: past.slice(0, -1), present: past[past.length - 1], future: [present, ...future] };
+  const previous = past.at(-1);
+  if (previous === undefined) return history;
+  return { past: past.slice(0, -1), present: previous, future: [present, ...future] };
 }
 
 export function redoState<State>(history: History<State>): History<State> {
   const { past, present, future } = history;
-  if (future.length === 0) return history;
-  return { past: [...past, present], present: future[0], future: future.slice(1) };
+  const [next, ...later] = future;
+  if (next === undefined) return history;
+  return { past: [...past, present], present: next, future: later };
 }

@@ -3,11 +3,13 @@ import type { Level, Part, Point, Shape, ShapeKind } from './entities';
 import {
   buildRectangle,
   clampPoint,
+  getDistance,
   getOutlineDistance,
   getSignedArea,
+  getVertex,
   isAxisAlignedRectangle,
   isInsidePolygon,
-  translatePoints,
+  translatePoint,
 } from './geometry';
 import { toScreenPoint, toScreenPoints, TOUCH_RADIUS, type Frame, type Size } from './viewport';
 
@@ -41,13 +43,13 @@ export function isClosedKind(kind: ShapeKind): boolean {
 /** Returns the points that are joined on the screen. A `rect` stores only two of its corners. */
 export function getVertices(kind: ShapeKind, points: Point[]): Point[] {
   'worklet';
-  return kind === 'rect' ? buildRectangle(points[0], points[1]) : points;
+  return kind === 'rect' ? buildRectangle(getVertex(points, 0), getVertex(points, 1)) : points;
 }
 
 export function isValidGeometry(kind: ShapeKind, points: Point[]): boolean {
   if (kind === 'text') return points.length === 1;
   if (kind === 'line' || kind === 'arrow') {
-    return points.length === 2 && (points[0][0] !== points[1][0] || points[0][1] !== points[1][1]);
+    return points.length === 2 && getDistance(getVertex(points, 0), getVertex(points, 1)) > 0;
   }
   const hasPointCount = kind === 'rect' ? points.length === 2 : points.length >= 3;
   return hasPointCount && Math.abs(getSignedArea(getVertices(kind, points))) > MIN_AREA;
@@ -70,9 +72,9 @@ export function moveVertex(
 ): Point[] {
   'worklet';
   const vertices = getVertices(kind, points);
-  const [moved] = translatePoints([vertices[vertexIndex]], start, end);
+  const moved = translatePoint(getVertex(vertices, vertexIndex), start, end);
   if (isAxisAlignedRectangle(vertices)) {
-    const opposite = vertices[(vertexIndex + 2) % 4];
+    const opposite = getVertex(vertices, vertexIndex + 2);
     return kind === 'rect' ? [opposite, moved] : buildRectangle(opposite, moved);
   }
   return vertices.map((vertex, index) => (index === vertexIndex ? moved : vertex));
@@ -95,12 +97,9 @@ function getEdgeDistance(shape: ShapeGeometry, touch: Point, frame: Frame): numb
   const [x, y] = toScreenPoint(touch, frame);
   const vertices = toScreenPoints(getVertices(shape.kind, shape.points), frame);
   if (shape.kind !== 'text') return getOutlineDistance([x, y], vertices);
+  const [centerX, centerY] = getVertex(vertices, 0);
   const { width, height } = estimateTextSize(shape.text ?? '');
-  return Math.max(
-    0,
-    Math.abs(x - vertices[0][0]) - width / 2,
-    Math.abs(y - vertices[0][1]) - height / 2,
-  );
+  return Math.max(0, Math.abs(x - centerX) - width / 2, Math.abs(y - centerY) - height / 2);
 }
 
 function isInsideShape({ kind, points }: ShapeGeometry, touch: Point): boolean {

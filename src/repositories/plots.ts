@@ -35,13 +35,13 @@ export function listPlottedPartIds(database: Database, projectId: string): Set<s
 }
 
 export function countUnplottedParts(database: Database, projectId: string): number {
-  const [{ partCount }] = database
+  const row = database
     .select({ partCount: count() })
     .from(parts)
     .leftJoin(plots, eq(plots.partId, parts.id))
     .where(and(eq(parts.projectId, projectId), isNull(plots.id)))
-    .all();
-  return partCount;
+    .get();
+  return row?.partCount ?? 0;
 }
 
 export function createPlot(

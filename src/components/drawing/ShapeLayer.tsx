@@ -10,6 +10,8 @@ import type { Frame, Size } from '@/domain/viewport';
 import { LivePath } from './LivePath';
 import { buildShapePath } from './shapePaths';
 
+type PaintGroup = [MapShape, ...MapShape[]];
+
 interface ShapeLayerProps {
   shapes: MapShape[];
   frame: DerivedValue<Frame>;
@@ -18,7 +20,7 @@ interface ShapeLayerProps {
 }
 
 /** The order is level 3, 2 and 1, then lines, so the more important group is on top. */
-function groupByPaint(shapes: MapShape[]): [string, MapShape[]][] {
+function groupByPaint(shapes: MapShape[]): [string, PaintGroup][] {
   const inPaintOrder = shapes
     .filter(({ kind }) => kind !== 'text')
     .sort((first, second) => (second.level ?? 0) - (first.level ?? 0));
@@ -41,7 +43,11 @@ export function ShapeLayer({ shapes, canvas, ...pathProps }: ShapeLayerProps) {
   );
 }
 
-function ShapeGroup({ shapes, frame, symbolScale }: Omit<ShapeLayerProps, 'canvas'>) {
+function ShapeGroup({
+  shapes,
+  frame,
+  symbolScale,
+}: Omit<ShapeLayerProps, 'canvas' | 'shapes'> & { shapes: PaintGroup }) {
   const data = useDerivedValue(() => {
     const currentFrame = frame.get();
     return shapes

@@ -1,6 +1,6 @@
 /** Builds SVG path data in screen points, so that lines keep their width at every zoom. */
 import type { Point, ShapeKind } from '@/domain/entities';
-import { getSignedArea } from '@/domain/geometry';
+import { getSignedArea, getVertex } from '@/domain/geometry';
 import { getVertices, isClosedKind } from '@/domain/shapes';
 import { toScreenPoints, type Frame } from '@/domain/viewport';
 
@@ -28,10 +28,15 @@ export function buildHandlesPath(points: Point[], frame: Frame): string {
 function buildArrowheadPath(tail: Point, tip: Point, length: number): string {
   'worklet';
   const direction = Math.atan2(tail[1] - tip[1], tail[0] - tip[0]);
-  const [firstBarb, secondBarb] = [direction - ARROWHEAD_ANGLE, direction + ARROWHEAD_ANGLE].map(
-    (angle): Point => [tip[0] + length * Math.cos(angle), tip[1] + length * Math.sin(angle)],
-  );
-  return buildPolylinePath([firstBarb, tip, secondBarb]);
+  const getBarb = (angle: number): Point => [
+    tip[0] + length * Math.cos(angle),
+    tip[1] + length * Math.sin(angle),
+  ];
+  return buildPolylinePath([
+    getBarb(direction - ARROWHEAD_ANGLE),
+    tip,
+    getBarb(direction + ARROWHEAD_ANGLE),
+  ]);
 }
 
 export function buildShapePath(
@@ -49,12 +54,20 @@ export function buildShapePath(
   }
   const line = buildPolylinePath(vertices);
   if (kind === 'line') return line;
-  return line + buildArrowheadPath(vertices[0], vertices[1], ARROWHEAD_LENGTH * symbolScale);
+  return (
+    line +
+    buildArrowheadPath(
+      getVertex(vertices, 0),
+      getVertex(vertices, 1),
+      ARROWHEAD_LENGTH * symbolScale,
+    )
+  );
 }
 
 /** Returns where a shape's text or level label goes: the vertex nearest to the top left. */
 export function getLabelPoint(points: Point[]): Point {
   'worklet';
-  const distances = points.map(([x, y]) => x + y);
-  return points[distances.indexOf(Math.min(...distances))];
+  return points.reduce((nearest, point) =>
+    point[0] + point[1] < nearest[0] + nearest[1] ? point : nearest,
+  );
 }

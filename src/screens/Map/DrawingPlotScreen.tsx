@@ -20,20 +20,28 @@ export function DrawingPlotScreen({ route }: ScreenProps<'DrawingPlot'>) {
   const { t } = useTranslation();
   const { projectId } = route.params;
   const project = useRecord('project', projectId);
-  const drawings = useLiveQuery(['drawing'], (database) => listDrawings(database, projectId), [
-    projectId,
-  ]);
+  const [firstDrawing, ...otherDrawings] = useLiveQuery(
+    ['drawing'],
+    (database) => listDrawings(database, projectId),
+    [projectId],
+  );
 
   if (!project) return <UnavailableScreen />;
   const isReadOnly = isProjectReadOnly(project);
-  if (drawings.length === 0) {
+  if (!firstDrawing) {
     return (
       <Screen title={t('map.plot.title')} subtitle={project.name}>
         <NoDrawings projectId={projectId} isReadOnly={isReadOnly} />
       </Screen>
     );
   }
-  return <DrawingPlot {...route.params} drawings={drawings} isReadOnly={isReadOnly} />;
+  return (
+    <DrawingPlot
+      {...route.params}
+      drawings={[firstDrawing, ...otherDrawings]}
+      isReadOnly={isReadOnly}
+    />
+  );
 }
 
 function DrawingPlot({ isReadOnly, ...options }: PlotSessionOptions & { isReadOnly: boolean }) {

@@ -28,18 +28,26 @@ export function MapTab({ project }: ProjectTabProps) {
   const drawings = useLiveQuery(['drawing'], (database) => listDrawings(database, project.id), [
     project.id,
   ]);
-  if (drawings.length === 0)
+  const [drawingId, setDrawingId] = useState<string>();
+  const drawing = drawings.find(({ id }) => id === drawingId) ?? drawings[0];
+  if (!drawing)
     return <NoDrawings projectId={project.id} isReadOnly={isProjectReadOnly(project)} />;
-  return <LocationMap project={project} drawings={drawings} />;
+  return (
+    <LocationMap project={project} drawings={drawings} drawing={drawing} onSelect={setDrawingId} />
+  );
 }
 
-function LocationMap({ project, drawings }: ProjectTabProps & { drawings: Drawing[] }) {
+interface LocationMapProps extends ProjectTabProps {
+  drawings: Drawing[];
+  drawing: Drawing;
+  onSelect(drawingId: string): void;
+}
+
+function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
-  const [drawingId, setDrawingId] = useState<string>();
-  const drawing = drawings.find(({ id }) => id === drawingId) ?? drawings[0];
   const content = useMapContent(drawing);
   const unplottedCount = useLiveQuery(
     ['part', 'plot'],
@@ -60,7 +68,7 @@ function LocationMap({ project, drawings }: ProjectTabProps & { drawings: Drawin
             label={t('map.chooseDrawing')}
             options={drawings.map(({ id, name }) => ({ value: id, label: name }))}
             value={drawing.id}
-            onChange={setDrawingId}
+            onChange={onSelect}
           />
         </View>
         <SharePdfButton projectName={project.name} drawing={drawing} markers={content.markers} />

@@ -7,7 +7,7 @@ import { PlacedMarker } from '@/components/drawing/PlacedMarker';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
-import { clampNumber, translatePoints } from '@/domain/geometry';
+import { clampNumber, translatePoint } from '@/domain/geometry';
 import { getPlotPoint, type Marker } from '@/domain/plotting';
 import { toScreenPoint } from '@/domain/viewport';
 import { colors, radius, shadows, sizes, spacing } from '@/theme/theme';
@@ -38,10 +38,10 @@ export function DraggableMarker({
 
   const screenPoint = useDerivedValue(() => {
     const currentDrag = drag.get();
-    const [shownPoint] =
+    const shownPoint =
       currentDrag?.target === id
-        ? translatePoints([point], currentDrag.start, currentDrag.end)
-        : [point];
+        ? translatePoint(point, currentDrag.start, currentDrag.end)
+        : point;
     return toScreenPoint(shownPoint, frame.get());
   });
   const markerStyle = useAnimatedStyle(() => {

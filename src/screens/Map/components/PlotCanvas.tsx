@@ -8,7 +8,7 @@ import type { Drag } from '@/components/drawing/useCanvasGestures';
 import { Chip } from '@/components/shared/Chip';
 import { IconButton } from '@/components/shared/IconButton';
 import type { Point } from '@/domain/entities';
-import { isOnDrawing, translatePoints } from '@/domain/geometry';
+import { isOnDrawing, translatePoint } from '@/domain/geometry';
 import { findTouchedMarker, getPlotPoint, type Marker } from '@/domain/plotting';
 import { findTouchedIndex, type Frame } from '@/domain/viewport';
 import { useIsTablet } from '@/hooks/useIsTablet';
@@ -52,8 +52,7 @@ export function PlotCanvas({ session, isReadOnly }: PlotCanvasProps) {
   function handleDragEnd({ target, start, end }: Drag<string>): void {
     const marker = markers.find(({ plot }) => plot.id === target);
     if (!marker) return;
-    const [point] = translatePoints([getPlotPoint(marker.plot)], start, end);
-    void session.moveMarker(marker, point);
+    void session.moveMarker(marker, translatePoint(getPlotPoint(marker.plot), start, end));
   }
 
   return (

@@ -21,7 +21,7 @@ export function TextSheet({ initialText, onSubmit, onClose }: TextSheetProps) {
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const result = requiredName.safeParse(text);
-  const errorKey = isSubmitted ? result.error?.issues[0].message : undefined;
+  const errorKey = isSubmitted ? result.error?.issues[0]?.message : undefined;
 
   function submit(): void {
     setIsSubmitted(true);

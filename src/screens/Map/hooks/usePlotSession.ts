@@ -26,8 +26,7 @@ import {
 
 export interface PlotSessionOptions {
   projectId: string;
-  /** At least one. */
-  drawings: Drawing[];
+  drawings: [Drawing, ...Drawing[]];
   partId?: string;
   drawingId?: string;
 }
