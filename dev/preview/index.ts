@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@/App';
 
@@ -10,6 +11,9 @@ import './preview.css';
 // Each tab holds a database in memory and stores all of it, so two tabs would overwrite each other.
 const TAB_LOCK_NAME = 'sekimap.preview';
 const TAB_NOTICE_DELAY_MS = 1000;
+
+// Hides inactive tabs, as the phone does by default.
+enableScreens();
 
 const notice = document.createElement('p');
 notice.textContent = 'Sekimap is open in another tab. Close that tab to continue here.';

@@ -61,7 +61,7 @@ export function ClientListScreen({ navigation }: ScreenProps<'ClientList'>) {
               <ListRow
                 icon="briefcase"
                 title={item.name}
-                subtitle={[item.contactName, item.phone].filter(Boolean).join(' · ')}
+                subtitle={[item.contactName, item.phone].filter(Boolean).join('\n')}
                 trailing={<Badge label={t('clients.projectCount', { count: item.projectCount })} />}
                 onPress={() => navigation.navigate('ClientEditor', { clientId: item.id })}
               />

@@ -67,7 +67,7 @@ export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectE
         <BuildingFields control={control} />
         <SectionHeader title={t('projects.section.survey')} />
         <Card>
-          <FieldRow>
+          <FieldRow minFieldWidth={220}>
             <FormField
               control={control}
               name="surveyFrom"

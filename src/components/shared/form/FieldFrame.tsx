@@ -57,11 +57,17 @@ export function FieldFrame({
 }
 
 /** Puts fields side by side in equal widths, and stacks them when they do not fit. */
-export function FieldRow({ children }: { children: ReactNode[] }) {
+export function FieldRow({
+  minFieldWidth = 140,
+  children,
+}: {
+  minFieldWidth?: number;
+  children: ReactNode[];
+}) {
   return (
     <View style={styles.row}>
       {children.map((child, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={{ flexGrow: 1, flexBasis: minFieldWidth }}>
           {child}
         </View>
       ))}
@@ -90,5 +96,4 @@ const styles = StyleSheet.create({
   labels: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg },
-  cell: { flexGrow: 1, flexBasis: 140 },
 });

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toaster } from 'sonner-native';
+
+import { useIsTablet } from '@/hooks/useIsTablet';
+import { radius, shadows, sizes, spacing, typography } from '@/theme/theme';
+
+/** Shows toasts at the top, small enough to leave the header's buttons and the main action free. */
+export function Toasts() {
+  const { top } = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  return (
+    <Toaster
+      theme="dark"
+      position="top-center"
+      offset={top + (isTablet ? spacing.lg : spacing.xs)}
+      visibleToasts={2}
+      toastOptions={{
+        style: isTablet ? { ...styles.toast, ...styles.tabletToast } : styles.toast,
+        titleStyle: typography.strong,
+        descriptionStyle: typography.caption,
+        actionButtonStyle: styles.action,
+        actionButtonTextStyle: typography.strong,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { paddingVertical: spacing.md, borderRadius: radius.card, ...shadows.floating },
+  tabletToast: { width: sizes.dialog, alignSelf: 'center' },
+  action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xl },
+});
