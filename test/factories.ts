@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { EditableFields, EntityName, RecordByEntity, User } from '@/domain/entities';
+import { ORDER_GAP } from '@/domain/planOrder';
 
 const TIMESTAMP = '2026-04-01T00:00:00.000Z';
 const DEFAULT_USER_ID = '00000000-0000-4000-8000-000000000001';
@@ -29,7 +30,7 @@ const FIELD_FACTORIES: { [Entity in EntityName]: () => EditableFields<Entity> } 
   part: () => ({
     projectId,
     partNumber: 1,
-    order: 1024,
+    order: ORDER_GAP,
     floor: '1F',
     room: 'Office',
     location: 'ceiling',

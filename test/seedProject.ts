@@ -1,9 +1,8 @@
 import type { Client, EditableFields, Part, Project } from '@/domain/entities';
+import { ORDER_GAP } from '@/domain/planOrder';
 
 import type { ApiSession } from '../dev/server/ApiSession';
 import { buildFields } from './factories';
-
-const ORDER_GAP = 1024;
 
 export interface ProjectSeed {
   project?: Partial<EditableFields<'project'>>;
@@ -17,6 +16,25 @@ export interface SeededProject {
   parts: Part[];
 }
 
+/** Creates the first parts of a project, numbered from 1. */
+export function seedParts(
+  api: ApiSession,
+  projectId: string,
+  parts: Partial<EditableFields<'part'>>[],
+): Promise<Part[]> {
+  return api.createRecords(
+    'part',
+    parts.map((overrides, index) =>
+      buildFields('part', {
+        projectId,
+        partNumber: index + 1,
+        order: (index + 1) * ORDER_GAP,
+        ...overrides,
+      }),
+    ),
+  );
+}
+
 /** Creates a client, a project and its parts on the server. */
 export async function seedProject(api: ApiSession, seed: ProjectSeed = {}): Promise<SeededProject> {
   const client = await api.createRecord('client', buildFields('client'));
@@ -24,16 +42,5 @@ export async function seedProject(api: ApiSession, seed: ProjectSeed = {}): Prom
     'project',
     buildFields('project', { clientId: client.id, ...seed.project }),
   );
-  const parts = await api.createRecords(
-    'part',
-    (seed.parts ?? []).map((overrides, index) =>
-      buildFields('part', {
-        projectId: project.id,
-        partNumber: index + 1,
-        order: (index + 1) * ORDER_GAP,
-        ...overrides,
-      }),
-    ),
-  );
-  return { client, project, parts };
+  return { client, project, parts: await seedParts(api, project.id, seed.parts ?? []) };
 }

@@ -7,16 +7,19 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
+import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { DatePickerProps } from '@/platform/media';
-import { colors, radius, sizes, spacing, typography } from '@/theme/theme';
+import { colors, radius, sizes, spacing } from '@/theme/theme';
 
 const WEEKDAY_COUNT = 7;
 const GRID_DAY_COUNT = 6 * WEEKDAY_COUNT;
+const MONTH_FORMAT = { year: 'numeric', month: 'long' } as const;
+const INPUT_STYLE = { position: 'absolute', inset: 0, width: '100%', opacity: 0 } as const;
 
 export function DatePicker(props: DatePickerProps): ReactElement | null {
   return props.isOpen ? <CalendarSheet {...props} /> : null;
@@ -34,7 +37,7 @@ function CalendarSheet(props: DatePickerProps): ReactElement {
 
   function renderMonthButton(icon: 'chevron-left' | 'chevron-right', offset: number): ReactElement {
     const target = addMonths(date, offset);
-    const label = formatDay(target, { year: 'numeric', month: 'long' });
+    const label = formatDay(target, MONTH_FORMAT);
     const selectMonth = (): void => setValue(toCalendarDate(target));
     return <IconButton variant="field" icon={icon} label={label} onPress={selectMonth} />;
   }
@@ -66,14 +69,20 @@ function CalendarSheet(props: DatePickerProps): ReactElement {
     >
       <View style={styles.header}>
         {renderMonthButton('chevron-left', -1)}
-        <input
-          type="date"
-          aria-label={props.title}
-          max="9999-12-31"
-          value={value}
-          onChange={({ target }) => target.value && setValue(target.value)}
-          style={INPUT_STYLE}
-        />
+        <View style={styles.month}>
+          <Text variant="heading">{formatDay(date, MONTH_FORMAT)}</Text>
+          <Icon name="chevron-down" size={18} color={colors.textSecondary} />
+          {/* The browser's own picker, invisible over the title, jumps to a distant year. */}
+          <input
+            type="date"
+            aria-label={props.title}
+            max="9999-12-31"
+            value={value}
+            onClick={({ currentTarget }) => currentTarget.showPicker()}
+            onChange={({ target }) => target.value && setValue(target.value)}
+            style={INPUT_STYLE}
+          />
+        </View>
         {renderMonthButton('chevron-right', 1)}
       </View>
       <View style={styles.grid}>
@@ -88,19 +97,14 @@ function CalendarSheet(props: DatePickerProps): ReactElement {
   );
 }
 
-const INPUT_STYLE = {
-  ...typography.heading,
-  lineHeight: 'normal',
-  height: sizes.touchTarget,
-  padding: `0 ${spacing.lg}px`,
-  border: 0,
-  borderRadius: radius.field,
-  color: colors.text,
-  backgroundColor: colors.field,
-};
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  month: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: { width: '14.28%', height: sizes.touchTarget, alignItems: 'center' },
   weekday: { height: spacing.xl },

@@ -1,9 +1,8 @@
 import { type LocationCode, MATERIAL_LEVELS, type MaterialCode } from '@/config/catalogue';
 import type { EditableFields, Part } from '@/domain/entities';
 
+import { seedParts } from '../../../test/seedProject';
 import type { ApiSession } from '../ApiSession';
-
-const ORDER_GAP = 1024;
 
 export type DemoPart = Partial<EditableFields<'part'>> & {
   location: LocationCode;
@@ -50,33 +49,15 @@ export function markAbsent(part: DemoPart): DemoPart {
 }
 
 /** Creates the parts of `rooms`, numbered in order. */
-export async function seedRooms(
+export function seedRooms(
   api: ApiSession,
   projectId: string,
   rooms: DemoRoom[],
   surveyedAt: Date,
 ): Promise<Part[]> {
-  const plan = rooms.flatMap(({ floor, room, parts }) => parts.map((part) => ({ floor, room, ...part })));
-  return api.createRecords(
-    'part',
-    plan.map((part, index) => ({
-      projectId,
-      partNumber: index + 1,
-      order: (index + 1) * ORDER_GAP,
-      plannedAction: 'visual',
-      sampleCount: 0,
-      judgement: 'unsurveyed',
-      evidence: null,
-      level: null,
-      materialName: null,
-      sampleId: null,
-      notes: null,
-      inaccessibleReason: null,
-      quantity: null,
-      quantityUnit: null,
-      surveyedBy: part.judgement ? api.user.id : null,
-      surveyedAt: part.judgement ? surveyedAt.toISOString() : null,
-      ...part,
-    })),
+  const survey = { surveyedBy: api.user.id, surveyedAt: surveyedAt.toISOString() };
+  const plan = rooms.flatMap(({ floor, room, parts }) =>
+    parts.map((part) => ({ floor, room, ...part, ...(part.judgement && survey) })),
   );
+  return seedParts(api, projectId, plan);
 }
