@@ -56,6 +56,7 @@ export const sync = {
     emptyTitle: 'No conflicts',
     emptyMessage: 'When you and a colleague change the same record, you choose here what to keep.',
     done: 'Back to work',
+    details: 'Sync details',
     mine: 'Mine',
     server: 'Server',
     editedBy: '{{name}}, {{time}}',

@@ -59,6 +59,7 @@ export const sync: Translation<typeof source> = {
     emptyTitle: '競合はありません',
     emptyMessage: '同じ記録をほかの人も変更したときは、残す内容をここで選びます。',
     done: '作業に戻る',
+    details: '同期の詳細',
     mine: '自分',
     server: 'サーバー',
     editedBy: '{{name}}、{{time}}',

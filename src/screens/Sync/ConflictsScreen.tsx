@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
+import { IconButton } from '@/components/shared/IconButton';
 import { useConfirm } from '@/components/shared/overlay/ConfirmProvider';
 import { Screen } from '@/components/shared/Screen';
 import { formatRecordKey } from '@/domain/changes';
@@ -95,6 +96,13 @@ export function ConflictsScreen({ navigation }: ScreenProps<'Conflicts'>) {
     <Screen
       title={t('sync.conflicts.title')}
       subtitle={conflicts.length > 0 ? t('sync.conflicts.subtitle') : undefined}
+      actions={
+        <IconButton
+          icon="list"
+          label={t('sync.conflicts.details')}
+          onPress={() => navigation.navigate('Sync')}
+        />
+      }
     >
       <ColumnList
         data={conflicts}

@@ -8,9 +8,9 @@ import { Chip } from '@/components/shared/Chip';
 import { DateField } from '@/components/shared/form/DateField';
 import { FieldFrame } from '@/components/shared/form/FieldFrame';
 import { TextField } from '@/components/shared/form/TextField';
-import { useConfirm } from '@/components/shared/overlay/ConfirmProvider';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import type { FieldValues, NotSentEntry } from '@/domain/changes';
+import { useDiscardQuestion } from '@/hooks/useLeaveGuard';
 import { isOptionalField } from '@/repositories/notSent';
 import { spacing } from '@/theme/theme';
 
@@ -28,7 +28,7 @@ interface FixEntrySheetProps {
 /** Lets the user correct the fields that the server refused. */
 export function FixEntrySheet({ entry, fields, onSubmit, onClose }: FixEntrySheetProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const askToDiscard = useDiscardQuestion();
   const [inputs, setInputs] = useState<FieldValues>({});
   const [errors, setErrors] = useState<Record<string, string>>({});
 
@@ -48,16 +48,7 @@ export function FixEntrySheet({ entry, fields, onSubmit, onClose }: FixEntryShee
   }
 
   async function close(): Promise<void> {
-    const canClose =
-      Object.keys(inputs).length === 0 ||
-      (await confirm({
-        title: t('form.discardTitle'),
-        message: t('form.discardMessage'),
-        confirmLabel: t('action.discard'),
-        cancelLabel: t('form.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (Object.keys(inputs).length === 0 || (await askToDiscard())) onClose();
   }
 
   function renderField(field: FixableField) {

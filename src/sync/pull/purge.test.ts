@@ -1,0 +1,90 @@
+import { canResend, listNotSentEntries, resendEntry } from '@/repositories/notSent';
+
+import {
+  answerWithError,
+  createSyncFixture,
+  type SyncFixture,
+} from '../../../test/sync/createSyncFixture';
+
+let fixture: SyncFixture;
+
+beforeEach(async () => {
+  fixture = await createSyncFixture('partner');
+});
+
+async function setAssigned(isAssigned: boolean): Promise<void> {
+  const partnerCompanyIds = isAssigned ? [fixture.account.user.companyId] : [];
+  await fixture.office.updateRecord('project', fixture.project.id, { partnerCompanyIds });
+  await fixture.device.sync();
+}
+
+test('an unassigned partner loses the rows and files of the project, and its client', async () => {
+  const { device, client, project, part } = fixture;
+  await device.takePhoto(part);
+  await device.sync();
+
+  await setAssigned(false);
+
+  expect(device.hasRecord('project', project.id)).toBe(false);
+  expect(device.hasRecord('part', part.id)).toBe(false);
+  expect(device.hasRecord('client', client.id)).toBe(false);
+  expect(device.services.files.listPaths()).toEqual([]);
+  expect(device.notices).toEqual([{ type: 'purged', projectName: project.name, notSentCount: 0 }]);
+});
+
+test('the offline work of an unassigned partner is under Not sent, with its files', async () => {
+  const { device, project, part } = fixture;
+  device.edit('part', part.id, { notes: 'a day of work' });
+  const photo = await device.takePhoto(part);
+
+  await setAssigned(false);
+
+  const entries = listNotSentEntries(device.database);
+  expect(entries).toMatchObject([
+    { payload: { notes: 'a day of work' }, subject: { projectName: project.name } },
+    { entityId: photo.id },
+  ]);
+  expect(entries.some((entry) => canResend(device.database, entry))).toBe(false);
+  expect(device.hasFile(photo.fileKey)).toBe(true);
+});
+
+test('a conflict moves to Not sent without the values of the colleague', async () => {
+  const { device, office, part } = fixture;
+  device.edit('part', part.id, { notes: 'mine' });
+  await office.updateRecord('part', part.id, { materialName: 'theirs' });
+  await device.sync();
+
+  await setAssigned(false);
+
+  expect(listNotSentEntries(device.database).map(({ payload }) => payload)).toEqual([
+    { notes: 'mine' },
+  ]);
+  expect(device.status).toMatchObject({ conflictCount: 0, pendingCount: 0 });
+});
+
+test('a photo whose file was not confirmed moves to Not sent', async () => {
+  const { device, part } = fixture;
+  const photo = await device.takePhoto(part);
+  device.intercept('/files', answerWithError(503, 'unavailable'));
+  await device.sync();
+
+  await setAssigned(false);
+
+  expect(listNotSentEntries(device.database)).toMatchObject([
+    { entityId: photo.id, reason: 'purged' },
+  ]);
+  expect(device.hasFile(photo.fileKey)).toBe(true);
+});
+
+test('a partner who is assigned again receives the whole project and can resend', async () => {
+  const { device, office, client, part } = fixture;
+  device.edit('part', part.id, { notes: 'a day of work' });
+  await setAssigned(false);
+
+  await setAssigned(true);
+  resendEntry(device.context, listNotSentEntries(device.database)[0]!);
+  await device.sync();
+
+  expect(device.getRecord('client', client.id).name).toBe(client.name);
+  expect(await office.getRecord('part', part.id)).toMatchObject({ notes: 'a day of work' });
+});
