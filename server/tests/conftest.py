@@ -10,6 +10,7 @@ from flask.testing import FlaskClient
 from sekimap.app import create_app
 from sekimap.config import load_config
 from sekimap.database import db
+from sekimap.rate_limits import init_rate_limits
 from sekimap.tasks import get_celery
 from tests.support.companies import OwnerCompany, SurveyProject
 from tests.support.databases import build_environment, create_temporary_database
@@ -33,6 +34,11 @@ def app(environment: dict[str, str]) -> Iterator[Flask]:
     yield app
     with app.app_context():
         db.engine.dispose()
+
+
+@pytest.fixture(autouse=True)
+def reset_rate_limits(app: Flask) -> None:
+    init_rate_limits(app)
 
 
 @pytest.fixture
