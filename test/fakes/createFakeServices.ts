@@ -4,6 +4,7 @@ import type { FileTransport } from '@/platform/files';
 import type { Services } from '@/platform/services';
 
 import { FakeClock, FakeLiveUpdates, FakeNetwork, MemoryKeyValueStore } from './deviceState';
+import { FakePdfRasterizer } from './FakePdfRasterizer';
 import {
   createFakeImageService,
   createFakePrinter,
@@ -56,6 +57,6 @@ export function createFakeServices(): FakeServices {
     datePicker,
     DatePicker: datePicker.Component,
     PdfViewer: () => null,
-    PdfRasterizer: () => null,
+    PdfRasterizer: FakePdfRasterizer,
   };
 }

@@ -10,6 +10,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-image', () => ({
+  Image: jest.requireActual('../fakes/DisplayedImage').DisplayedImage,
+}));
+
 // The test renderer has no layout, and FlashList renders only the rows that fit its measured size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 390, height: 4000 };
