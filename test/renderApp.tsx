@@ -111,7 +111,7 @@ export async function renderApp<Seeded = undefined>(
 /** Waits for the control with the accessible `name`, and presses it. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 /** Opens a project from the project list, and optionally one of its tabs. */

@@ -46,15 +46,17 @@ const ACTION_BY_LABEL = new Map([
 ]);
 
 const SPREADSHEET_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const BLANK_MARK_PATTERN = /^[-‐–—―−ー－]?$/;
 
 function findNameProblem(value: string): CellProblem['code'] | null {
   if (value === '') return 'empty';
   if (value.length > MAX_NAME_LENGTH) return 'tooLong';
+  if (TIMESTAMP_PATTERN.test(value)) return 'date';
   return SPREADSHEET_ERROR_PATTERN.test(value) ? 'cellError' : null;
 }
 
-/** A blank action follows the count, and a blank count is 1 for sampling. */
+/** A blank action follows the count, and a blank count is 0. */
 function parseSampling(
   cells: PlanCells,
 ): Pick<PlannedPart, 'plannedAction' | 'sampleCount'> | CellProblem {
@@ -67,10 +69,7 @@ function parseSampling(
   if (!action && !BLANK_MARK_PATTERN.test(cells.plannedAction))
     return reportProblem('unknownAction', 'plannedAction');
 
-  const countText = normalizeText(cells.sampleCount);
-  if (BLANK_MARK_PATTERN.test(countText))
-    return { plannedAction: action ?? 'visual', sampleCount: action === 'sample' ? 1 : 0 };
-
+  const countText = BLANK_MARK_PATTERN.test(cells.sampleCount) ? '0' : cells.sampleCount;
   const sampleCount = Number(countText);
   if (!/^\d+(\.0+)?$/.test(countText) || sampleCount > MAX_SAMPLE_COUNT)
     return reportProblem('invalidCount', 'sampleCount');

@@ -1,4 +1,5 @@
 import Encoding from 'encoding-japanese';
+import type { Cell } from 'exceljs';
 import Papa from 'papaparse';
 
 import { readWorkbook } from '@/reports/files/xlsx';
@@ -13,11 +14,18 @@ export interface Table {
 
 function readCsv(bytes: Uint8Array): Table {
   const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
-  const { data, errors } = Papa.parse<string[]>(text);
+  // The parser assumes one kind of line break, and would join rows that end in another.
+  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'));
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError)
     throw new PlanFileError({ code: 'unclosedQuote', rowNumber: (quoteError.row ?? 0) + 1 });
   return { name: '', rows: data };
+}
+
+function readCellText({ value, result, text }: Cell): string {
+  if (value instanceof Date) return value.toISOString();
+  const content: unknown = result ?? value;
+  return content instanceof Object && 'error' in content ? String(content.error) : text;
 }
 
 async function readVisibleSheets(bytes: Uint8Array): Promise<Table[]> {
@@ -29,10 +37,9 @@ async function readVisibleSheets(bytes: Uint8Array): Promise<Table[]> {
     .map((sheet) => {
       const rows: string[][] = [];
       sheet.eachRow((row, rowNumber) => {
-        rows[rowNumber - 1] = Array.from({ length: row.cellCount }, (_, index) => {
-          const { master } = row.getCell(index + 1);
-          return master.text;
-        });
+        rows[rowNumber - 1] = Array.from({ length: row.cellCount }, (_, index) =>
+          readCellText(row.getCell(index + 1).master),
+        );
       });
       return { name: sheet.name, rows: Array.from(rows, (row) => row ?? []) };
     });

@@ -104,6 +104,7 @@ export const plan = {
     problem: {
       empty: '{{column}} is empty.',
       tooLong: '{{column}} is longer than 200 characters.',
+      date: '{{column}} is a date. Format the cell as text and type the name again.',
       cellError: '{{column}} holds the spreadsheet error {{value}}.',
       unknownAction: '“{{value}}” is not an action. Write Sampling or Visual.',
       invalidCount: '“{{value}}” is not a sample count from 0 to 10.',

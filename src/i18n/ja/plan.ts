@@ -98,6 +98,7 @@ export const plan: Translation<typeof source> = {
     problem: {
       empty: '「{{column}}」が空欄です。',
       tooLong: '「{{column}}」が200文字を超えています。',
+      date: '「{{column}}」が日付になっています。セルの書式を「文字列」にして入力し直してください。',
       cellError: '「{{column}}」がエラー値（{{value}}）です。',
       unknownAction:
         '「{{value}}」は調査方法として読めません。「採取」または「目視」と入力してください。',
