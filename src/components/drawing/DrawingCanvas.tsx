@@ -31,6 +31,7 @@ export interface CanvasState<Target> {
 interface DrawingCanvasProps<Target> extends MapContent, CanvasInteraction<Target> {
   drawing: Drawing;
   highlightedPartId?: string | null;
+  hasCompactMarkers?: boolean;
   focusPoint?: Point;
   /** The height that other controls cover at the bottom. */
   bottomInset?: number;
@@ -61,6 +62,7 @@ function ZoomableDrawing<Target>({
   markers,
   shapes,
   highlightedPartId,
+  hasCompactMarkers,
   focusPoint,
   bottomInset = 0,
   renderUnderlay,
@@ -87,6 +89,7 @@ function ZoomableDrawing<Target>({
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View
+            testID="drawing-raster"
             accessible
             role="img"
             aria-label={t('map.drawingLabel', { name: drawing.name })}
@@ -101,7 +104,7 @@ function ZoomableDrawing<Target>({
               style={StyleSheet.absoluteFill}
             />
           </Animated.View>
-          <MapLayers {...{ markers, shapes, frame, canvas, highlightedPartId }}>
+          <MapLayers {...{ markers, shapes, frame, canvas, highlightedPartId, hasCompactMarkers }}>
             {renderUnderlay?.(state)}
           </MapLayers>
         </View>
@@ -113,11 +116,10 @@ function ZoomableDrawing<Target>({
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.field },
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   raster: {
     position: 'absolute',
     transformOrigin: 'left top',
-    backgroundColor: colors.surface,
     pointerEvents: 'none',
   },
 });

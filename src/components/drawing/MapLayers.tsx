@@ -5,11 +5,14 @@ import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-rean
 import type { Marker } from '@/domain/plotting';
 import type { MapShape } from '@/domain/shapes';
 import type { Frame, Size } from '@/domain/viewport';
+import { colors } from '@/theme/theme';
 
 import { PlacedMarker } from './PlacedMarker';
 import { hasLabel, ShapeLabel } from './ShapeLabel';
 import { ShapeLayer } from './ShapeLayer';
 import { getLabelPoint } from './shapePaths';
+
+const COMPACT_MARKER_SCALE = 0.75;
 
 export interface MapContent {
   markers: Marker[];
@@ -20,6 +23,8 @@ interface MapLayersProps extends MapContent {
   frame: DerivedValue<Frame>;
   canvas: Size;
   highlightedPartId?: string | null;
+  /** Makes room for an overview on a small screen. */
+  hasCompactMarkers?: boolean;
   /** Multiplies the size of markers, labels and lines. */
   symbolScale?: number;
   /** Drawn above the shapes and below the markers. */
@@ -37,6 +42,7 @@ export function MapLayers({
   frame,
   canvas,
   highlightedPartId,
+  hasCompactMarkers,
   symbolScale = 1,
   children,
 }: MapLayersProps) {
@@ -50,10 +56,11 @@ export function MapLayers({
   }));
 
   return (
-    <View style={styles.layers}>
+    <View testID="map-layers" style={styles.layers}>
       <ShapeLayer shapes={shapes} frame={frame} canvas={canvas} symbolScale={symbolScale} />
       {children}
       <Animated.View testID="marker-layer" style={[styles.anchor, positionStyle, sizeStyle]}>
+        <View style={styles.edge} />
         {shapes.filter(hasLabel).map((shape) => {
           const [x, y] = getLabelPoint(shape.points);
           return (
@@ -73,7 +80,7 @@ export function MapLayers({
             partNumber={part.partNumber}
             judgement={part.judgement}
             isHighlighted={part.id === highlightedPartId}
-            symbolScale={symbolScale}
+            symbolScale={symbolScale * (hasCompactMarkers ? COMPACT_MARKER_SCALE : 1)}
           />
         ))}
       </Animated.View>
@@ -83,5 +90,6 @@ export function MapLayers({
 
 const styles = StyleSheet.create({
   layers: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  edge: { position: 'absolute', inset: -1, borderWidth: 1, borderColor: colors.border },
   anchor: { position: 'absolute', left: 0, top: 0 },
 });

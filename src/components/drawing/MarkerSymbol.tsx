@@ -45,7 +45,7 @@ export function MarkerSymbol({
   const isHollow = markerShape === 'ring';
   const size = MARKER_SIZE * symbolScale;
   return (
-    <View style={[styles.symbol, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.symbol, { width: size, height: size }]}>
       <Svg width={size} height={size} viewBox={VIEW_BOX} style={styles.shape}>
         {isHighlighted && <Circle r={MARKER_SIZE / 2} fill={color} fillOpacity={0.25} />}
         <Path

@@ -21,7 +21,7 @@ import {
 
 const TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 /** The size, in screen points, at which the room names of a usual plan are legible. */
-const FOCUS_LONG_EDGE = 900;
+const FOCUS_LONG_EDGE = 800;
 
 export interface ViewportControl {
   viewport: SharedValue<Viewport>;

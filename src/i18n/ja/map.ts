@@ -12,11 +12,11 @@ export const map: Translation<typeof source> = {
   chooseDrawing: '図面を選択',
   drawingButton: '図面：{{name}}',
   markerCount_other: 'マーカー{{count, number}}件',
-  readOnly: 'アーカイブ済みのため変更できません',
+  readOnly: '閲覧のみ',
   noDrawing: {
     title: '図面がまだありません',
     message: '平面図を取り込むと、調査位置のプロットや影響範囲の作図ができます。',
-    readOnlyMessage: 'この案件は図面のないままアーカイブされました。',
+    readOnlyMessage: 'この案件は閲覧のみで、図面は登録されていません。',
     action: '図面タブへ',
   },
   position: {
@@ -38,7 +38,7 @@ export const map: Translation<typeof source> = {
     title: 'プロット',
     partTitle: 'No.{{partNumber}}の位置',
     tapHint: '調査した位置をタップ',
-    plottedHint: 'ドラッグで移動、タップで追加',
+    plottedHint: 'ドラッグで位置を調整',
     chooseHint: '凡例から部位を選択',
     deleteMarker: 'マーカーを削除',
     markerDeleted: 'マーカー{{partNumber}}を削除しました',

@@ -74,7 +74,12 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
         <SharePdfButton projectName={project.name} drawing={drawing} markers={content.markers} />
       </View>
       <Card isList style={styles.fill}>
-        <DrawingCanvas drawing={drawing} {...content} onTap={openTouchedPart} />
+        <DrawingCanvas
+          drawing={drawing}
+          {...content}
+          hasCompactMarkers={!isTablet}
+          onTap={openTouchedPart}
+        />
         <MapKey />
       </Card>
       {!isProjectReadOnly(project) && (

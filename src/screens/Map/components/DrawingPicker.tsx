@@ -33,7 +33,7 @@ export function DrawingPicker({ drawings, plots, value, onChange }: DrawingPicke
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Text variant="strong" numberOfLines={1} style={styles.name}>
+        <Text variant="label" color={colors.text} numberOfLines={1} style={styles.name}>
           {value.name}
         </Text>
         <Icon name="chevron-down" size={16} />

@@ -8,6 +8,7 @@ import { clampPoint, isOnDrawing } from '@/domain/geometry';
 import { findFocusPoint } from '@/domain/plotting';
 import { findTouchedShape, getDraggedPoints } from '@/domain/shapes';
 import { findTouchedIndex, type Frame } from '@/domain/viewport';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { sizes, spacing } from '@/theme/theme';
 
 import {
@@ -18,20 +19,22 @@ import {
   type EditorTarget,
 } from '../editorDrag';
 import type { MapEditor } from '../hooks/useMapEditor';
+import { EditedShapes } from './EditedShapes';
 import { EditorHint } from './EditorHint';
-import { NewShapePreview } from './NewShapePreview';
-import { SelectedShape } from './SelectedShape';
 import { ShapeControls } from './ShapeControls';
+import { ShapeHandles } from './ShapeHandles';
 import { TextSheet } from './TextSheet';
 
 const CONTROLS_HEIGHT = sizes.touchTarget + 2 * spacing.md;
 
 /** Turns taps and drags into the editor's commands, by the active tool. */
 export function EditorCanvas({ editor }: { editor: MapEditor }) {
+  const isTablet = useIsTablet();
   const { tool, selectedShape, linkedPart, markers, shapes } = editor;
   const corners = editor.outline?.points ?? [];
   const outlineKind = tool === 'impact' ? 'impact' : 'polygon';
   const isPlacingCorners = tool === outlineKind;
+  const shapeWithHandles = editor.outline ? { ...editor.outline, text: null } : selectedShape;
   const [textPoint, setTextPoint] = useState<Point>();
   const [focusPoint] = useState(() => linkedPart && findFocusPoint(linkedPart, markers));
 
@@ -65,6 +68,7 @@ export function EditorCanvas({ editor }: { editor: MapEditor }) {
         markers={markers}
         shapes={shapes.filter((shape) => shape !== selectedShape)}
         highlightedPartId={linkedPart?.id}
+        hasCompactMarkers={!isTablet}
         focusPoint={focusPoint}
         bottomInset={CONTROLS_HEIGHT}
         isDoubleTapDisabled={isPlacingCorners}
@@ -75,23 +79,17 @@ export function EditorCanvas({ editor }: { editor: MapEditor }) {
           return findEditorTarget(tool, selectedShape, point, frame);
         }}
         renderUnderlay={(state) => (
-          <>
-            {selectedShape && (
-              <SelectedShape key={selectedShape.id} {...state} shape={selectedShape} />
-            )}
-            {tool !== 'select' && tool !== 'text' && (
-              <NewShapePreview
-                {...state}
-                kind={tool}
-                corners={corners}
-                stroke={editor.newStyle.stroke}
-                fill={editor.newStyle.fill}
-              />
-            )}
-          </>
+          <EditedShapes
+            {...state}
+            selectedShape={selectedShape}
+            tool={tool}
+            paint={editor.newStyle}
+            corners={corners}
+          />
         )}
-        renderOverlay={() => (
+        renderOverlay={(state) => (
           <>
+            {shapeWithHandles && <ShapeHandles {...state} shape={shapeWithHandles} />}
             <EditorHint editor={editor} />
             <View style={styles.controls}>
               <ShapeControls editor={editor} />

@@ -34,6 +34,7 @@ export function ImpactControls({ editor }: { editor: MapEditor }) {
     <>
       {editor.parts.length > 0 && (
         <Touchable
+          testID="part-link"
           aria-label={linkLabel}
           onPress={() => setIsLinking(true)}
           style={[styles.control, styles.link]}

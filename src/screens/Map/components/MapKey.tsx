@@ -12,28 +12,24 @@ export function MapKey() {
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={t('map.tab.key')} style={styles.key}>
-      <View style={styles.row}>
-        {KEY_JUDGEMENTS.map((judgement) => (
-          <View key={judgement} style={styles.entry}>
-            <MarkerSymbol judgement={judgement} symbolScale={0.45} />
-            <Text variant="badge" color={colors.textSecondary}>
-              {t(`judgementShort.${judgement}`)}
-            </Text>
+      {KEY_JUDGEMENTS.map((judgement) => (
+        <View key={judgement} style={styles.entry}>
+          <MarkerSymbol judgement={judgement} symbolScale={0.45} />
+          <Text variant="badge" color={colors.textSecondary}>
+            {t(`judgementShort.${judgement}`)}
+          </Text>
+        </View>
+      ))}
+      {LEVELS.map((level) => (
+        <View key={level} style={styles.entry}>
+          <View style={[styles.area, { borderColor: LEVEL_APPEARANCE[level].color }]}>
+            <View style={[styles.areaFill, { backgroundColor: LEVEL_APPEARANCE[level].color }]} />
           </View>
-        ))}
-      </View>
-      <View style={styles.row}>
-        {LEVELS.map((level) => (
-          <View key={level} style={styles.entry}>
-            <View style={[styles.area, { borderColor: LEVEL_APPEARANCE[level].color }]}>
-              <View style={[styles.areaFill, { backgroundColor: LEVEL_APPEARANCE[level].color }]} />
-            </View>
-            <Text variant="badge" color={colors.textSecondary}>
-              {t('level.long', { level })}
-            </Text>
-          </View>
-        ))}
-      </View>
+          <Text variant="badge" color={colors.textSecondary}>
+            {t('level.long', { level })}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -43,18 +39,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.xl,
-    rowGap: spacing.xs,
+    columnGap: spacing.md,
     padding: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
-  },
-  row: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
   },
   entry: { flexDirection: 'row', alignItems: 'center', minHeight: spacing.xl },
   area: { width: spacing.lg, height: spacing.md, marginHorizontal: spacing.xs, borderWidth: 1.5 },
