@@ -29,7 +29,7 @@ export function ProjectTabBar({ state, navigation, insets }: BottomTabBarProps) 
         label: t(`projectTab.${name}`),
         icon: TAB_ICONS[name],
       }))}
-      value={names[state.index]}
+      value={names[state.index] as TabName}
       onChange={(name) => navigation.navigate(name)}
       railStyle={{ marginLeft: spacing.lg, marginBottom: insets.bottom + spacing.lg }}
     />
