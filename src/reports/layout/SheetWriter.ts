@@ -4,7 +4,7 @@ import type { Language } from '@/i18n/i18n';
 
 import type { JpegImage } from '../files/jpeg';
 import { addJpeg, createSheetName, toCellText } from '../files/xlsx';
-import { toExcelStyle, type CellStyle } from './cellStyles';
+import { isIndented, toExcelStyle, type CellStyle } from './cellStyles';
 import { createSheetOptions, getPageHeight, type Paper } from './pageSetup';
 import { wrapText } from './wrapText';
 
@@ -14,6 +14,7 @@ const EMU_PER_POINT = 12_700;
 /** Japanese fonts need more leading than Latin ones, and any cell can hold either. */
 const LINE_HEIGHT_FACTOR = 1.45;
 const CELL_PADDING = 5;
+const INDENT_WIDTH = 8;
 const IMAGE_PADDING = 5;
 /** Excel's limit is 409 points. */
 const MAX_ROW_HEIGHT = 400;
@@ -104,6 +105,11 @@ export class SheetWriter {
     this.sheet.views = [{ state: 'frozen', ySplit: rowCount, showGridLines: false }];
   }
 
+  /** Shrinks the printed sheet to a single page if it is longer. */
+  fitToOnePage(): void {
+    this.sheet.pageSetup.fitToHeight = 1;
+  }
+
   startPage(): void {
     this.sheet.getRow(this.rowCount).addPageBreak();
     this.usedHeight = this.repeatedHeight;
@@ -173,7 +179,8 @@ export class SheetWriter {
     let columnIndex = 0;
     cells.forEach((cell, cellIndex) => {
       const { value, style, columnSpan = 1 } = cell;
-      const width = this.sumColumnWidths(columnIndex, columnSpan) - CELL_PADDING;
+      const padding = CELL_PADDING + (isIndented(style) ? INDENT_WIDTH : 0);
+      const width = this.sumColumnWidths(columnIndex, columnSpan) - padding;
       columnIndex += columnSpan;
       const lines = typeof value === 'string' ? wrapText(value, width, style) : [''];
       const lineHeight = style.size * LINE_HEIGHT_FACTOR;

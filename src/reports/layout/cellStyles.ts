@@ -65,7 +65,7 @@ function createLevelStyle(level: Level): CellStyle {
   return { ...CELL_STYLES.legendCenter, isBold: true, color: textColor, fill: color };
 }
 
-export const JUDGEMENT_STYLES = createJudgementStyles(CELL_STYLES.strong);
+export const JUDGEMENT_STYLES = createJudgementStyles(CELL_STYLES.centerStrong);
 export const LEGEND_JUDGEMENT_STYLES = createJudgementStyles(CELL_STYLES.legend);
 export const LEGEND_SYMBOL_STYLES = createJudgementStyles(CELL_STYLES.legendCenter);
 export const LEVEL_STYLES = {
@@ -76,6 +76,11 @@ export const LEVEL_STYLES = {
 
 export function getFontName(language: Language): string {
   return FONT_NAMES[language];
+}
+
+/** Text that starts or ends at a rule is set off from it. */
+export function isIndented({ borders, align }: CellStyle): boolean {
+  return borders !== undefined && align !== 'center';
 }
 
 function toExcelColor(color: string): { argb: string } {
@@ -95,7 +100,12 @@ export function toExcelStyle(style: CellStyle, language: Language): Partial<Styl
       bold: style.isBold,
       color: toExcelColor(style.color ?? colors.text),
     },
-    alignment: { horizontal: align, vertical: 'middle', wrapText: true },
+    alignment: {
+      horizontal: align,
+      vertical: 'middle',
+      wrapText: true,
+      indent: isIndented(style) ? 1 : 0,
+    },
     border,
     numFmt: style.numberFormat,
     ...(style.fill && {

@@ -120,7 +120,7 @@ function addTotals(context: ReportContext, writer: SheetWriter): void {
       hasAsbestos({ judgement }),
     );
   }
-  addTotal(t('reports.sheet.total'), CELL_STYLES.strong, model.parts, true);
+  addTotal(t('reports.sheet.total'), CELL_STYLES.centerStrong, model.parts, true);
   writer.addSpace(PARAGRAPH_GAP);
   addUndeterminedWarning(context, writer);
   const count = model.parts.filter((part) => part.inaccessibleReason !== null).length;
@@ -141,4 +141,5 @@ export function addCoverSheet(context: ReportContext): void {
   writer.addParagraph(formatDate(language, createdOn), CELL_STYLES.coverCaption);
   addDetails(context, writer);
   addTotals(context, writer);
+  writer.fitToOnePage();
 }

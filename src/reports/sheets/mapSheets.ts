@@ -14,7 +14,7 @@ import type { LocationMap } from '../reportModel';
 import { addTitle, createSheet, type ReportContext } from './reportContext';
 
 /** The map, then the legend's number, room, part and judgement. */
-const COLUMN_WIDTHS = [790, 28, 78, 130, 84];
+const COLUMN_WIDTHS = [860, 30, 84, 150, 76];
 const LEGEND_COLUMN_COUNT = COLUMN_WIDTHS.length - 1;
 const FILLER_HEIGHT = 15;
 

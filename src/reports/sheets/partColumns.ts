@@ -45,9 +45,9 @@ export function createPartColumns({ t, language, model }: ReportContext) {
   return {
     partNumber: defineColumn('partNumber', 32, center, (part) => part.partNumber),
     floor: defineColumn('floor', 36, center, (part) => part.floor),
-    room: defineColumn('room', 88, text, (part) => part.room),
-    location: defineColumn('location', 76, text, (part) => formatLocation(t, part.location)),
-    material: defineColumn('materialCategory', 132, text, (part) =>
+    room: defineColumn('room', 84, text, (part) => part.room),
+    location: defineColumn('location', 82, text, (part) => formatLocation(t, part.location)),
+    material: defineColumn('materialCategory', 126, text, (part) =>
       joinLines(formatMaterial(t, part.materialCategory), part.materialName),
     ),
     judgement: defineColumn(
@@ -58,7 +58,7 @@ export function createPartColumns({ t, language, model }: ReportContext) {
     ),
     evidence: defineColumn(
       'evidence',
-      66,
+      74,
       text,
       (part) => part.evidence && t(`evidence.${part.evidence}`),
     ),
@@ -68,7 +68,7 @@ export function createPartColumns({ t, language, model }: ReportContext) {
     },
     sampleId: defineColumn('sampleId', 56, center, (part) => part.sampleId),
     sampleCount: defineColumn('sampleCount', 44, center, (part) => part.sampleCount || null),
-    quantity: defineColumn('quantity', 56, CELL_STYLES.right, formatQuantity),
+    quantity: defineColumn('quantity', 62, CELL_STYLES.right, formatQuantity),
     notes: defineColumn('notes', 146, text, formatNotes),
     reason: defineColumn('inaccessibleReason', 200, text, (part) => part.inaccessibleReason),
     surveyedAt: defineColumn(

@@ -8,7 +8,7 @@ import { formatFinding } from './partColumns';
 import { addTitle, createSheet, joinLines, type ReportContext } from './reportContext';
 
 /** The photo, then a caption's label and value. */
-const COLUMN_WIDTHS = [300, 66, 148];
+const COLUMN_WIDTHS = [286, 68, 160];
 /** Seven rows of this height, three times over, fill an A4 page and leave room for longer text. */
 const CAPTION_ROW_HEIGHT = 30;
 const PHOTO_GAP = 12;

@@ -11,7 +11,7 @@ import { createPartColumns, formatFinding } from './partColumns';
 import { createSheet, joinLines, type ReportContext } from './reportContext';
 
 const PHOTO_WIDTH = 184;
-const PHOTO_HEIGHT = 135;
+const PHOTO_HEIGHT = 132;
 const ROOM_HEADING_HEIGHT = 26;
 
 /** A part with its first photo, or one of its further photos. */
