@@ -81,7 +81,11 @@ export class FakePush {
 
     const now = new Date().toISOString();
     const metadata = { version: stored.record.version + 1, updatedAt: now, updatedBy: user.id };
-    const next = { ...stored, isDeleted: false, record: { ...stored.record, ...metadata } };
+    const next: StoredRecord = {
+      ...stored,
+      isDeleted: false,
+      record: { ...stored.record, ...metadata },
+    };
     if (change.op === 'delete') return this.deleteRecord(change, next);
     Object.assign(next.record, change.payload);
     if (change.op === 'restore' && change.entity === 'project') next.record.archivedAt = null;

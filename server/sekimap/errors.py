@@ -3,9 +3,11 @@
 from enum import Enum
 
 from pydantic import ValidationError
+from pydantic.alias_generators import to_camel
 
 from sekimap.limits import MAX_FILE_BYTES, MAX_JSON_BYTES, MAX_PROJECT_PART_COUNT
 
+MAX_FIELD_ERROR_COUNT = 50
 MAX_FIELD_NAME_LENGTH = 64
 
 
@@ -78,8 +80,11 @@ class ApiError(Exception):
 
 def convert_validation_error(error: ValidationError) -> ApiError:
     fields: dict[str, str] = {}
-    for item in error.errors(include_input=False, include_url=False):
+    for item in error.errors(include_input=False, include_url=False)[:MAX_FIELD_ERROR_COUNT]:
         name = str(item["loc"][0]) if item["loc"] else "body"
+        # Pydantic locates the error of an omitted field by its snake_case name.
+        if item["type"] != "extra_forbidden":
+            name = to_camel(name)
         # An unknown field's name is client input, and PostgreSQL cannot store NUL.
         escaped_name = name[:MAX_FIELD_NAME_LENGTH].encode("unicode_escape").decode()
         fields.setdefault(escaped_name, item["msg"])

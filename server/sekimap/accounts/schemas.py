@@ -8,7 +8,8 @@ from sekimap.schemas import TEXT_PATTERN, Id, Name, RequestSchema, ResponseSchem
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 200
 MAX_EMAIL_LENGTH = 254
-EMAIL_PATTERN = r"^\s*[^@\s\x00-\x1f]+@[^@\s\x00-\x1f]+\.[^@\s\x00-\x1f]+\s*$"
+# The characters that HTML allows in an address. A display name such as `x<y@z.example>` fails.
+EMAIL_PATTERN = r"^\s*[A-Za-z0-9.!#$%&'*+/=?^_`{|}~-]+@[A-Za-z0-9-]+(\.[A-Za-z0-9-]+)+\s*$"
 
 
 def normalize_email(email: str) -> str:

@@ -4,14 +4,25 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, false, or_, select, true
-from sqlalchemy.orm import aliased
+from sqlalchemy import BindParameter, ColumnElement, Select, and_, false, or_, select, true
 
 from sekimap.enums import Operation
 from sekimap.models import Client, Company, Project, ReportFile, User
 from sekimap.sync.rows import Row
 
 Condition = ColumnElement[bool]
+
+
+@dataclass(frozen=True)
+class ReaderParameters:
+    """Stands for a user in a query that is built once and executed for many users."""
+
+    is_partner: bool
+    company_id: BindParameter[str]
+    owner_company_id: BindParameter[str]
+
+
+Reader = User | ReaderParameters
 
 
 @dataclass(frozen=True)
@@ -22,19 +33,17 @@ class AccessRule:
     operation on a row. For a record of a project, both apply in addition to project access.
     """
 
-    build_partner_condition: Callable[[User], Condition]
+    build_partner_condition: Callable[[Reader], Condition]
     can_write: Callable[[User, Operation, Row], bool]
 
 
-def select_readable_projects(user: User, column_name: str = "id") -> Select[Any]:
-    project = aliased(Project)
-    query = select(getattr(project, column_name)).where(
-        project.owner_company_id == user.owner_company_id
-    )
-    if not user.is_partner:
+def select_readable_projects(reader: Reader, column_name: str = "id") -> Select[Any]:
+    project = Project.__table__.alias().c
+    query = select(project[column_name]).where(project.owner_company_id == reader.owner_company_id)
+    if not reader.is_partner:
         return query
     return query.where(
-        project.partner_company_ids.contains([user.company_id]), project.archived_at.is_(None)
+        project.partner_company_ids.any_() == reader.company_id, project.archived_at.is_(None)
     )
 
 
@@ -45,11 +54,11 @@ def can_write_to_project(user: User, project: Row) -> bool:
     return not user.is_partner or user.company_id in project["partner_company_ids"]
 
 
-def build_company_condition(partner: User) -> Condition:
+def build_company_condition(partner: Reader) -> Condition:
     return Company.id.in_([partner.company_id, partner.owner_company_id])
 
 
-def build_user_condition(partner: User) -> Condition:
+def build_user_condition(partner: Reader) -> Condition:
     has_project = select_readable_projects(partner).exists()
     return or_(
         User.company_id == partner.company_id,
@@ -57,11 +66,11 @@ def build_user_condition(partner: User) -> Condition:
     )
 
 
-def build_client_condition(partner: User) -> Condition:
+def build_client_condition(partner: Reader) -> Condition:
     return Client.id.in_(select_readable_projects(partner, "client_id"))
 
 
-def build_project_condition(partner: User) -> Condition:
+def build_project_condition(partner: Reader) -> Condition:
     return Project.id.in_(select_readable_projects(partner))
 
 

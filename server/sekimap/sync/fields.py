@@ -8,7 +8,14 @@ import unicodedata
 import uuid
 from typing import Annotated, Any
 
-from pydantic import AfterValidator, ConfigDict, Field, ValidationInfo, field_validator
+from pydantic import (
+    AfterValidator,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    ValidationInfo,
+    field_validator,
+)
 
 from sekimap import enums, limits
 from sekimap.schemas import (
@@ -38,11 +45,19 @@ def normalize_file_name(file_name: str) -> str:
     return normalized_name
 
 
+def reject_boolean(value: object) -> object:
+    """`True == 1` in Python, so a literal of integers would accept it."""
+    if isinstance(value, bool):
+        raise ValueError("must be a number")
+    return value
+
+
 def get_record_id(info: ValidationInfo) -> str:
     context: Any = info.context
     return str(context["record_id"])
 
 
+Level = Annotated[enums.Level, BeforeValidator(reject_boolean)]
 Coordinate = Annotated[float, Field(ge=0, le=1)]
 # JSON has no tuples, so a point accepts a list.
 NormalizedPoint = Annotated[tuple[Coordinate, Coordinate], Field(strict=False)]
@@ -102,7 +117,7 @@ class PartFields(Fields):
     sample_count: Annotated[int, Field(ge=0, le=limits.MAX_SAMPLE_COUNT)] = 0
     judgement: enums.Judgement = "unsurveyed"
     evidence: enums.EvidenceType | None = None
-    level: enums.Level | None = None
+    level: Level | None = None
     material_name: ShortText | None = None
     sample_id: ShortText | None = None
     notes: LongText | None = None
@@ -155,7 +170,7 @@ class ShapeFields(Fields):
     kind: enums.ShapeKind
     points: Annotated[list[NormalizedPoint], Field(max_length=limits.MAX_SHAPE_POINT_COUNT)]
     text: LongText | None = None
-    level: enums.Level | None = None
+    level: Level | None = None
     stroke: Color
     fill: Color | None = None
 

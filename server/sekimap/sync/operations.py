@@ -75,7 +75,10 @@ class ChangeApplier:
             if list_dependents(entity):
                 raise ApiError(ErrorCode.RECORD_DELETED)
 
-        row = self._merge(entity, existing_row or self._build_new_row(entity, change), change)
+        row = self._build_new_row(entity, change)
+        if existing_row is not None:
+            row |= {"version": existing_row["version"], "project_id": existing_row["project_id"]}
+        row = self._merge(entity, row, change)
         if entity is PART:
             row["part_number"] = self.part_numbering.add(row)
         if entity is REPORT_FILE:

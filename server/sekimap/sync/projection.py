@@ -6,7 +6,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, DateTime, Select, and_, case, false, func, null, or_, select
 
 from sekimap.models import Client, Company, Project, ProjectRecord, ReportFile, User
-from sekimap.sync.access import Condition, select_readable_projects
+from sekimap.sync.access import Condition, Reader, select_readable_projects
 from sekimap.sync.entities import EditableEntity, Entity
 
 INSTANT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
@@ -23,7 +23,7 @@ COMPUTED_FIELDS: Expressions = {
 }
 
 
-def build_redacted_fields(partner: User) -> Expressions:
+def build_redacted_fields(partner: Reader) -> Expressions:
     return {
         (User, "email"): null(),
         (Client, "contact_name"): null(),
@@ -33,12 +33,12 @@ def build_redacted_fields(partner: User) -> Expressions:
     }
 
 
-def build_read_condition(entity: Entity, user: User) -> Condition:
-    conditions = [entity.model.owner_company_id == user.owner_company_id]
-    if user.is_partner:
-        conditions.append(entity.access_rule.build_partner_condition(user))
+def build_read_condition(entity: Entity, reader: Reader) -> Condition:
+    conditions = [entity.model.owner_company_id == reader.owner_company_id]
+    if reader.is_partner:
+        conditions.append(entity.access_rule.build_partner_condition(reader))
         if issubclass(entity.model, ProjectRecord):
-            conditions.append(entity.model.project_id.in_(select_readable_projects(user)))
+            conditions.append(entity.model.project_id.in_(select_readable_projects(reader)))
     return and_(*conditions)
 
 
@@ -58,9 +58,9 @@ def build_deleted_condition(entity: Entity) -> Condition:
     return or_(*conditions)
 
 
-def select_records(entity: Entity, user: User) -> Select[Any]:
+def select_records(entity: Entity, reader: Reader) -> Select[Any]:
     """Selects one camelCase column per field of the record schema, deleted records included."""
-    expressions = COMPUTED_FIELDS | (build_redacted_fields(user) if user.is_partner else {})
+    expressions = COMPUTED_FIELDS | (build_redacted_fields(reader) if reader.is_partner else {})
     table = entity.model.__table__
     columns: list[ColumnElement[Any]] = []
     for name in entity.record_schema.model_fields:
@@ -70,4 +70,4 @@ def select_records(entity: Entity, user: User) -> Select[Any]:
         if isinstance(column.type, DateTime):
             column = func.to_char(func.timezone("UTC", column), INSTANT_FORMAT)
         columns.append(column.label(to_camel(name)))
-    return select(*columns).where(build_read_condition(entity, user))
+    return select(*columns).where(build_read_condition(entity, reader))

@@ -6,17 +6,17 @@ from pydantic import ValidationError
 
 from sekimap.database import db
 from sekimap.errors import ApiError, ErrorCode, convert_validation_error
-from sekimap.models import Project, User
+from sekimap.models import User
 from sekimap.sync import results as change_results
+from sekimap.sync.audience import find_audience
 from sekimap.sync.cursors import get_latest_cursor, resolve_cursor
-from sekimap.sync.entities import EDITABLE_ENTITIES, ENTITY_BY_NAME
+from sekimap.sync.entities import ENTITY_BY_NAME
 from sekimap.sync.operations import ChangeApplier
 from sekimap.sync.revisions import lock_company_as
 from sekimap.sync.rows import Row
 from sekimap.sync.schemas import Change, MalformedChange, PushRequest
 from sekimap.sync.signals import records_changed
-from sekimap.sync.visibility import get_reading_partner_ids, renew_children, update_partner_access
-from sekimap.sync.working_set import WorkingSet
+from sekimap.sync.visibility import renew_children, update_partner_access
 
 
 def push_changes(user: User, request: PushRequest) -> list[dict[str, Any]]:
@@ -35,8 +35,10 @@ def push_changes(user: User, request: PushRequest) -> list[dict[str, Any]]:
     current_records = change_results.load_current_records(
         user, [change for change in changes if results[change.id]["includes_record"]]
     )
+    audience = find_audience(applier.working_set)
     db.session.commit()
-    send_records_changed(user.owner_company_id, applier.working_set)
+    if audience:
+        records_changed.send(owner_company_id=user.owner_company_id, **audience._asdict())
     return [
         change_results.render_result_with_record(change, results[change.id], current_records)
         if isinstance(change, Change)
@@ -75,24 +77,3 @@ def refuse_malformed_change(change: MalformedChange) -> Row:
     except ValidationError as validation_error:
         error = convert_validation_error(validation_error)
     return change_results.build_refusal(error)
-
-
-def send_records_changed(owner_company_id: str, working_set: WorkingSet) -> None:
-    if not any(working_set.changed_rows.values()):
-        return
-    project_ids = set(working_set.changed_rows[Project])
-    for entity in EDITABLE_ENTITIES:
-        if entity.belongs_to_project:
-            rows = working_set.changed_rows[entity.model].values()
-            project_ids.update(row["project_id"] for row in rows)
-
-    partner_company_ids: set[str] = set()
-    for project_id in project_ids:
-        stored_project = working_set.stored_rows[Project].get(project_id)
-        partner_company_ids |= get_reading_partner_ids(stored_project)
-        partner_company_ids |= get_reading_partner_ids(working_set.get(Project, project_id))
-    records_changed.send(
-        owner_company_id=owner_company_id,
-        project_ids=project_ids,
-        partner_company_ids=partner_company_ids,
-    )

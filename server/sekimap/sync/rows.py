@@ -1,11 +1,24 @@
 """Bulk reads and writes that move rows as one JSON document instead of as ORM objects."""
 
 from collections.abc import Collection
+from functools import cache
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, ColumnElement, Table, Text, Uuid, any_, cast, func, literal, select
-from sqlalchemy import literal_column as sql
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Table,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal,
+    literal_column,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 
 from sekimap.database import db
@@ -29,31 +42,39 @@ def read_rows(model: type[Base], *conditions: ColumnElement[bool]) -> list[Row]:
     return db.session.scalar(query) or []
 
 
-def build_bulk_insert(table: Table, rows: list[Row]) -> Insert:
-    """A column that a row lacks becomes null."""
-    document = cast(literal(to_json(rows).decode(), Text), JSON)
+@cache
+def build_bulk_insert(table: Table) -> Insert:
+    """Takes the parameter `rows_json`. A column that a row lacks becomes null."""
+    document = cast(bindparam("rows_json", type_=Text), JSON)
     names = table.columns.keys()
-    source = func.json_populate_recordset(sql(f"NULL::{table.name}"), document)
+    source = func.json_populate_recordset(literal_column(f"NULL::{table.name}"), document)
     return insert(table).from_select(names, select(source.table_valued(*names)))
 
 
+@cache
+def build_bulk_upsert(table: Table) -> Insert:
+    statement = build_bulk_insert(table)
+    return statement.on_conflict_do_update(
+        index_elements=["id"],
+        set_={column.name: column for column in statement.excluded if column.name != "id"},
+        where=table.c.owner_company_id == statement.excluded.owner_company_id,
+    ).execution_options(preserve_rowcount=True)
+
+
+def execute_with_rows(statement: Insert, rows: list[Row]) -> int:
+    """Returns the number of rows written."""
+    if not rows:
+        return 0
+    parameters = {"rows_json": to_json(rows).decode()}
+    return db.session.connection().execute(statement, parameters).rowcount
+
+
 def insert_rows(model: type[Base], rows: list[Row]) -> None:
-    if rows:
-        db.session.execute(build_bulk_insert(model.__table__, rows))
+    execute_with_rows(build_bulk_insert(model.__table__), rows)
 
 
 def upsert_rows(model: type[Base], rows: list[Row]) -> None:
     """Writes the rows of one company, whose counter the transaction has locked."""
-    if not rows:
-        return
-    table = model.__table__
-    statement = build_bulk_insert(table, rows)
-    statement = statement.on_conflict_do_update(
-        index_elements=["id"],
-        set_={column.name: column for column in statement.excluded if column.name != "id"},
-        where=table.c.owner_company_id == statement.excluded.owner_company_id,
-    )
-    result = db.session.connection().execute(statement.execution_options(preserve_rowcount=True))
-    if result.rowcount != len(rows):
+    if execute_with_rows(build_bulk_upsert(model.__table__), rows) != len(rows):
         # Another company created one of these ids meanwhile. A retry refuses only that change.
         raise ApiError(ErrorCode.UNAVAILABLE)
