@@ -1,5 +1,9 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
+import { ROOT_DIRECTORY } from '../../dev/processes';
 import { seedDrawings } from '../../dev/server/demo/drawings';
 import { buildFields } from '../../test/factories';
 import { seedProject } from '../../test/seedProject';
@@ -16,6 +20,11 @@ test('map tab and plot screen', async ({ page, device, demo, t, capture }) => {
   await device.openProject(demo.project.name, t('projectTab.Map'));
   await canvas.getFrame();
   await capture('map-tab');
+  const pdf = await device.captureSharedFile(() => device.getButton(t('map.tab.sharePdf')).click());
+  await writeFile(
+    path.join(ROOT_DIRECTORY, 'screenshots', test.info().project.name, 'map.pdf'),
+    pdf.bytes,
+  );
 
   await device.getButton(t('map.tab.plotUnplotted', { count: 3 })).click();
   await canvas.getFrame();

@@ -1,35 +1,49 @@
-import type { Drawing, Part } from '@/domain/entities';
+import { useMemo } from 'react';
+
+import type { Drawing, Part, Plot, Shape } from '@/domain/entities';
 import { buildMarkers } from '@/domain/plotting';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { RepositoryContext } from '@/repositories/context';
+import { listParts } from '@/repositories/parts';
 import { listDrawingPlots } from '@/repositories/plots';
-import { listProjectRecords } from '@/repositories/records';
 import { listDrawingShapes } from '@/repositories/shapes';
 
 import type { MapContent } from './MapLayers';
 import { applyPartLevel } from './shapePaint';
 
-export function loadMapContent(
-  database: RepositoryContext['database'],
-  { id, projectId }: Pick<Drawing, 'id' | 'projectId'>,
-): MapContent {
-  const parts = listProjectRecords(database, 'part', projectId);
-  const partById = indexParts(parts);
-  return {
-    markers: buildMarkers(listDrawingPlots(database, id), partById),
-    shapes: listDrawingShapes(database, id).map((shape) => applyPartLevel(shape, partById)),
-  };
-}
-
 export function indexParts(parts: Part[]): Map<string, Part> {
   return new Map(parts.map((part) => [part.id, part]));
 }
 
-/** The live markers and saved shapes of `drawing`. */
-export function useMapContent({ id, projectId }: Drawing): MapContent {
-  return useLiveQuery(
-    ['part', 'plot', 'shape'],
-    (database) => loadMapContent(database, { id, projectId }),
-    [id, projectId],
+function buildMapContent(parts: Part[], plots: Plot[], shapes: Shape[]): MapContent {
+  const partById = indexParts(parts);
+  return {
+    markers: buildMarkers(plots, partById),
+    shapes: shapes.map((shape) => applyPartLevel(shape, partById)),
+  };
+}
+
+export function loadMapContent(
+  database: RepositoryContext['database'],
+  { id, projectId }: Drawing,
+): MapContent {
+  return buildMapContent(
+    listParts(database, projectId),
+    listDrawingPlots(database, id),
+    listDrawingShapes(database, id),
+  );
+}
+
+/** The live markers and saved shapes of a drawing. A write reloads only the table that it changed. */
+export function useMapContent({
+  id,
+  projectId,
+}: Drawing): MapContent & { parts: Part[]; savedShapes: Shape[] } {
+  const parts = useLiveQuery(['part'], (database) => listParts(database, projectId), [projectId]);
+  const plots = useLiveQuery(['plot'], (database) => listDrawingPlots(database, id), [id]);
+  const savedShapes = useLiveQuery(['shape'], (database) => listDrawingShapes(database, id), [id]);
+  return useMemo(
+    () => ({ ...buildMapContent(parts, plots, savedShapes), parts, savedShapes }),
+    [parts, plots, savedShapes],
   );
 }

@@ -31,6 +31,7 @@ export const map = {
     edit: 'Edit map',
     sharePdf: 'Share as PDF',
     sharePdfShort: 'PDF',
+    draft: 'This drawing has unsaved shapes, which reports leave out.',
     key: 'Key to the map',
   },
   plot: {

@@ -32,6 +32,7 @@ export const map: Translation<typeof source> = {
     edit: '作図',
     sharePdf: 'PDFで共有',
     sharePdfShort: 'PDF',
+    draft: '未保存の図形があります。保存するまで報告書には載りません。',
     key: '記号の説明',
   },
   plot: {

@@ -124,6 +124,15 @@ test('choosing a part in the legend opens the drawing of its floor', async () =>
   expect(screen.getByRole('button', { name: 'Drawing: 2F floor plan' })).toBeOnTheScreen();
 });
 
+test('choosing another floor continues with a part of that floor', async () => {
+  await openPlotScreen({ drawingCount: 2, parts: [{}, { floor: '2F' }] });
+
+  await press('Drawing: 1F floor plan');
+  await press(/^2F floor plan/, 'radio');
+
+  expect(screen.getByText('Plot part 2')).toBeOnTheScreen();
+});
+
 test('a tap places no marker once the project is archived', async () => {
   const app = await openPlotScreen({ parts: [{}] });
   await app.api.deleteRecord('project', app.seeded.project.id);

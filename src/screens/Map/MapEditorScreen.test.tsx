@@ -214,6 +214,16 @@ test('unsaved shapes survive a restart', async () => {
   await expectSavedShapes(app, [{ kind: 'impact' }]);
 });
 
+test('the Map tab points to shapes that a restart left unsaved', async () => {
+  const app = await openEditor();
+  await dragOnCanvas(TOP_LEFT, BOTTOM_RIGHT);
+
+  await app.restart();
+  await openProject(app.seeded.project.name, 'Map');
+
+  expect(await screen.findByText(/has unsaved shapes/)).toBeOnTheScreen();
+});
+
 test('discarded shapes do not return', async () => {
   await openEditor();
   await dragOnCanvas(TOP_LEFT, BOTTOM_RIGHT);

@@ -20,6 +20,7 @@ import { listDrawings } from '@/repositories/drawings';
 import { countUnplottedParts } from '@/repositories/plots';
 import { spacing } from '@/theme/theme';
 
+import { DraftNotice } from './components/DraftNotice';
 import { MapKey } from './components/MapKey';
 import { NoDrawings } from './components/NoDrawings';
 import { SharePdfButton } from './components/SharePdfButton';
@@ -48,15 +49,20 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
-  const content = useMapContent(drawing);
+  const { markers, shapes } = useMapContent(drawing);
+  const isReadOnly = isProjectReadOnly(project);
   const unplottedCount = useLiveQuery(
     ['part', 'plot'],
     (database) => countUnplottedParts(database, project.id),
     [project.id],
   );
 
+  function openEditor(): void {
+    navigation.navigate('MapEditor', { drawingId: drawing.id });
+  }
+
   function openTouchedPart(point: Point, frame: Frame): void {
-    const marker = findTouchedMarker(content.markers, point, frame);
+    const marker = findTouchedMarker(markers, point, frame);
     if (marker) navigation.navigate('PartSurvey', { partId: marker.part.id });
   }
 
@@ -71,18 +77,20 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
             onChange={onSelect}
           />
         </View>
-        <SharePdfButton projectName={project.name} drawing={drawing} markers={content.markers} />
+        <SharePdfButton projectName={project.name} drawing={drawing} markers={markers} />
       </View>
+      {!isReadOnly && <DraftNotice drawing={drawing} onOpen={openEditor} />}
       <Card isList style={styles.fill}>
         <DrawingCanvas
           drawing={drawing}
-          {...content}
+          markers={markers}
+          shapes={shapes}
           hasCompactMarkers={!isTablet}
           onTap={openTouchedPart}
         />
         <MapKey />
       </Card>
-      {!isProjectReadOnly(project) && (
+      {!isReadOnly && (
         <View style={styles.actions}>
           <Button
             variant={unplottedCount > 0 ? 'primary' : 'secondary'}
@@ -101,7 +109,7 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
             variant={unplottedCount > 0 ? 'secondary' : 'primary'}
             icon="edit-3"
             label={t('map.tab.edit')}
-            onPress={() => navigation.navigate('MapEditor', { drawingId: drawing.id })}
+            onPress={openEditor}
             style={!isTablet && styles.action}
           />
         </View>

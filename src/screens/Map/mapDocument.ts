@@ -15,7 +15,7 @@ import { colors, tones } from '@/theme/theme';
 export const MAP_PAGE = { pageWidth: 1191, pageHeight: 842 };
 
 /** A longer list of parts starts on a page of its own. */
-const MAX_SIDE_PART_COUNT = 22;
+const MAX_SIDE_PART_COUNT = 20;
 
 export interface MapDocument {
   t: TFunction;
@@ -28,23 +28,25 @@ export interface MapDocument {
   parts: Part[];
 }
 
-// Sizes are relative to the page's width, because iOS and Android map CSS pixels to points differently.
+// WebKit prints CSS pixels larger than Chromium does, so the first page stays under 1,050 px high.
 const STYLE = `
-  @page { size: A3 landscape; margin: 0; }
+  @page { size: A3 landscape; margin: 32px 0; }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-  body { margin: 0; font: 0.8vw/1.3 sans-serif; color: ${colors.text}; }
-  h1 { margin: 0; font-size: 1.7vw; }
-  h2 { margin: 0 0 0.5vw; font-size: 1vw; }
-  .page { display: flex; flex-direction: column; gap: 1vw; height: 69vw; padding: 2.5vw 2.5vw 1vw; }
-  header, .key { display: flex; flex-wrap: wrap; align-items: baseline; gap: 0.4vw 1.6vw; font-size: 1vw; }
+  body { margin: 0; font: 12px/1.3 sans-serif; color: ${colors.text}; overflow-wrap: anywhere; }
+  h1 { margin: 0; font-size: 26px; }
+  h2 { margin: 0 0 8px; font-size: 15px; }
+  .page { padding: 8px 40px 0; }
+  header, .key { display: flex; flex-wrap: wrap; align-items: baseline; gap: 4px 24px; font-size: 15px; }
   header time { margin-left: auto; }
-  main { display: flex; flex: 1; gap: 1.5vw; min-height: 0; }
-  img { flex: 1; min-width: 0; height: 100%; object-fit: contain; border: 1px solid ${colors.border}; }
-  aside { width: 20vw; }
-  .appendix { break-before: page; padding: 2.5vw; columns: 4; box-decoration-break: clone; -webkit-box-decoration-break: clone; }
-  .part { display: flex; gap: 0.5vw; padding: 0.15vw 0; border-top: 1px solid ${colors.border}; break-inside: avoid; overflow-wrap: anywhere; }
-  .part b { flex: none; width: 3.2vw; }
-  .level { padding: 0 0.4vw; font-weight: bold; }`;
+  main { display: flex; gap: 24px; margin: 16px 0; }
+  .map { flex: 1; min-width: 0; text-align: center; }
+  img { max-width: 100%; max-height: 840px; vertical-align: top; }
+  aside { width: 300px; }
+  .appendix { break-before: page; padding: 8px 40px; }
+  .appendix .part { display: inline-flex; width: 24%; margin-right: 1%; vertical-align: top; }
+  .part { display: flex; padding: 3px 0; border-top: 1px solid ${colors.border}; break-inside: avoid; }
+  .part b { flex: none; width: 56px; }
+  .level { padding: 0 6px; font-weight: bold; }`;
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -97,7 +99,7 @@ export function buildMapHtml({
     <span>${escapeHtml(projectName)} · ${escapeHtml(drawingName)}</span>
     <time>${t('map.pdf.date', { date })}</time>
   </header>
-  <main><img src="${imageUri}" alt="">${hasSideList ? `<aside>${partList}</aside>` : ''}</main>
+  <main><div class="map"><img src="${imageUri}" alt=""></div>${hasSideList ? `<aside>${partList}</aside>` : ''}</main>
   ${renderKey(t)}
 </div>
 ${hasAppendix ? `<div class="appendix">${partList}</div>` : ''}

@@ -7,17 +7,29 @@ import { createHistory, pushState, redoState, undoState, type History } from '@/
 import { EMPTY_DRAFT, isEmptyDraft, type MapDraft } from '@/domain/shapeEdits';
 import { useAccount } from '@/hooks/useAccount';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/platform/ServicesContext';
 import { deleteDraft, getDraft, saveDraft } from '@/repositories/drafts';
 import { runTransaction } from '@/repositories/records';
 import { saveShapeEdits } from '@/repositories/shapes';
+
+function getDraftKey({ id }: Drawing): string {
+  return `map:${id}`;
+}
+
+export function useHasMapDraft(drawing: Drawing): boolean {
+  const draftKey = getDraftKey(drawing);
+  return useLiveQuery(['draft'], (database) => getDraft(database, draftKey) !== undefined, [
+    draftKey,
+  ]);
+}
 
 /** The editor's unsaved work with its undo history. Each step is stored, so it survives a restart. */
 export function useMapDraft(drawing: Drawing) {
   const { t } = useTranslation();
   const { context } = useAccount();
   const { reporter } = useServices();
-  const draftKey = `map:${drawing.id}`;
+  const draftKey = getDraftKey(drawing);
   const [storedDraft] = useState(() => getDraft<MapDraft>(context.database, draftKey));
   const [history, setHistory] = useState(() =>
     storedDraft ? pushState(createHistory(EMPTY_DRAFT), storedDraft) : createHistory(EMPTY_DRAFT),

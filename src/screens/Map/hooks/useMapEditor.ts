@@ -11,9 +11,6 @@ import { findEnclosedPart } from '@/domain/plotting';
 import { applyDraft, editShape, type MapDraft, type Outline } from '@/domain/shapeEdits';
 import { isValidGeometry, type MapShape } from '@/domain/shapes';
 import { useAccount } from '@/hooks/useAccount';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { listParts } from '@/repositories/parts';
-import { listDrawingShapes } from '@/repositories/shapes';
 import { STROKE_COLORS } from '@/theme/appearance';
 
 import { useMapDraft } from './useMapDraft';
@@ -33,14 +30,7 @@ export function useMapEditor(drawing: Drawing, initialPartId: string | undefined
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { context } = useAccount();
-  const { id: drawingId, projectId } = drawing;
-  const { markers } = useMapContent(drawing);
-  const parts = useLiveQuery(['part'], (database) => listParts(database, projectId), [projectId]);
-  const savedShapes = useLiveQuery(
-    ['shape'],
-    (database) => listDrawingShapes(database, drawingId),
-    [drawingId],
-  );
+  const { markers, parts, savedShapes } = useMapContent(drawing);
   const { draft, pushDraft, commit, ...history } = useMapDraft(drawing);
   const [chosenTool, setChosenTool] = useState<Tool>(
     initialPartId || savedShapes.length === 0 ? 'impact' : 'select',

@@ -4,6 +4,7 @@ import { toast } from 'sonner-native';
 
 import { indexParts } from '@/components/drawing/mapContent';
 import type { Drawing, Part, Point } from '@/domain/entities';
+import { isSameFloor } from '@/domain/floors';
 import {
   buildMarkers,
   chooseDrawing,
@@ -81,6 +82,15 @@ export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionO
   const currentPart = view.partId ? partById.get(view.partId) : undefined;
   const placedMarker = markers.find(({ plot }) => plot.id === view.placedPlotId);
 
+  /** While auto-advancing, a change of floor continues with a part of that floor. */
+  function selectDrawing({ id, floor }: Drawing): void {
+    const candidates = currentPart ? [currentPart, ...unplottedParts] : unplottedParts;
+    const floorPart = isAutoAdvancing
+      ? candidates.find((part) => isSameFloor(part.floor, floor))
+      : undefined;
+    setView({ drawingId: id, partId: (floorPart ?? currentPart)?.id });
+  }
+
   const place = useAction('plot.create', (point: Point) => {
     if (!currentPart) return;
     const placedPlotId = createPlot(context, drawing, currentPart, point).id;
@@ -132,7 +142,7 @@ export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionO
     isAutoAdvancing,
     setIsAutoAdvancing,
     selectPart: (part: Part) => setView(getPartView(part, drawing)),
-    selectDrawing: ({ id }: Drawing) => setView({ drawingId: id, partId: view.partId }),
+    selectDrawing,
     selectPlot: (selectedPlotId: string | undefined) => setView({ ...view, selectedPlotId }),
     placeMarker: place.run,
     moveMarker: move.run,
