@@ -2,6 +2,7 @@
 import { isMaterialCode, MATERIAL_LEVELS } from '@/config/catalogue';
 
 import type { Instant, Judgement, Level, Part } from './entities';
+import { hasAsbestos } from './results';
 import { normalizeText } from './text';
 
 export const FINDING_FIELDS = [
@@ -17,14 +18,20 @@ export type Finding = Pick<Part, (typeof FINDING_FIELDS)[number]>;
 
 export type SurveyStamp = Pick<Part, 'surveyedBy' | 'surveyedAt'>;
 
+export const SUMMARY_FIELDS = [
+  ...FINDING_FIELDS,
+  'id',
+  'partNumber',
+  'order',
+  'floor',
+  'room',
+  'location',
+  'materialCategory',
+  'plannedAction',
+] as const;
+
 /** What the survey lists show of a part. */
-export interface PartSummary
-  extends
-    Finding,
-    Pick<
-      Part,
-      'id' | 'partNumber' | 'floor' | 'room' | 'location' | 'materialCategory' | 'plannedAction'
-    > {
+export interface PartSummary extends Pick<Part, (typeof SUMMARY_FIELDS)[number]> {
   photoCount: number;
   plotCount: number;
 }
@@ -45,7 +52,7 @@ export function isAwaitingSurvey(part: Finding): boolean {
 }
 
 export function isLevelRequired(judgement: Judgement): boolean {
-  return judgement === 'present' || judgement === 'deemedPresent';
+  return hasAsbestos({ judgement });
 }
 
 export function isLevelMissing(finding: Pick<Finding, 'judgement' | 'level'>): boolean {

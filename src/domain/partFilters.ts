@@ -1,5 +1,6 @@
 /** The conditions by which the Survey tab and the list of open items select parts. */
-import { isAwaitingSurvey, isLevelRequired, isSurveyed, type PartSummary } from './findings';
+import { isAwaitingSurvey, isSurveyed, type PartSummary } from './findings';
+import { hasAsbestos } from './results';
 
 export type PartPredicate = (part: PartSummary) => boolean;
 
@@ -11,7 +12,7 @@ export const SURVEY_FILTERS = {
   unsurveyed: (part) => !isSurveyed(part),
   unplotted: isUnplotted,
   pendingAnalysis: (part) => part.judgement === 'pendingAnalysis',
-  asbestos: (part) => isLevelRequired(part.judgement),
+  asbestos: hasAsbestos,
   inaccessible: isInaccessible,
 } satisfies Record<string, PartPredicate>;
 

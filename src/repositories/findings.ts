@@ -1,8 +1,4 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
-
 import type { Database } from '@/db/database';
-import { parts, photos, plots } from '@/db/schema';
-import { cacheStatements } from '@/db/statements';
 import type { Part } from '@/domain/entities';
 import {
   getFinding,
@@ -10,57 +6,11 @@ import {
   isEqualFinding,
   type Finding,
   type FindingChange,
-  type PartSummary,
 } from '@/domain/findings';
 import type { PartSurvey } from '@/domain/partSurveyForm';
-import { groupByRoom } from '@/domain/rooms';
 
 import type { RepositoryContext } from './context';
 import { getRecord, runTransaction, updateRecord } from './records';
-
-function prepareSummaries(database: Database, condition?: SQL) {
-  return database
-    .select({
-      id: parts.id,
-      partNumber: parts.partNumber,
-      floor: parts.floor,
-      room: parts.room,
-      location: parts.location,
-      materialCategory: parts.materialCategory,
-      plannedAction: parts.plannedAction,
-      judgement: parts.judgement,
-      level: parts.level,
-      evidence: parts.evidence,
-      materialName: parts.materialName,
-      sampleId: parts.sampleId,
-      inaccessibleReason: parts.inaccessibleReason,
-      photoCount: database.$count(photos, eq(photos.partId, parts.id)),
-      plotCount: database.$count(plots, eq(plots.partId, parts.id)),
-    })
-    .from(parts)
-    .where(and(eq(parts.projectId, sql.placeholder('projectId')), condition))
-    .orderBy(parts.order, parts.partNumber)
-    .prepare();
-}
-
-const getStatements = cacheStatements((database) => ({
-  selectAll: prepareSummaries(database),
-  selectSampled: prepareSummaries(database, isNotNull(parts.sampleId)),
-}));
-
-/** The tables that a `PartSummary` is read from. */
-export const PART_SUMMARY_TABLES = ['part', 'photo', 'plot'] as const;
-
-/** Lists the project's parts room by room, as the Survey tab shows them. */
-export function listPartSummaries(database: Database, projectId: string): PartSummary[] {
-  const summaries = getStatements(database).selectAll.all({ projectId });
-  return groupByRoom(summaries).flatMap((room) => room.parts);
-}
-
-/** Lists the parts that have a sample ID, in plan order. */
-export function listSampledParts(database: Database, projectId: string): PartSummary[] {
-  return getStatements(database).selectSampled.all({ projectId });
-}
 
 /** Saves `values` against `openedPart`, and records who surveyed the part and when. */
 export function saveFinding(

@@ -5,7 +5,8 @@ import { planLabResult, planResultRemoval, type LabResult } from '@/domain/labRe
 import { getSampleRecordId, groupBySample, type SampleGroup } from '@/domain/samples';
 
 import type { RepositoryContext } from './context';
-import { getExistingPart, listSampledParts } from './findings';
+import { getExistingPart } from './findings';
+import { listSampledParts } from './partSummaries';
 import {
   createRecord,
   deleteRecord,

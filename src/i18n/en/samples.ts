@@ -31,6 +31,8 @@ export const samples = {
     mixedMaterialsTitle: 'This ID is on different materials',
     mixedMaterialsMessage: 'Check that one sample stands for all of them before you save.',
     changedTitle: 'A colleague changed this result',
+    changeHint_one: 'Saving changes {{count, number}} part, listed below.',
+    changeHint_other: 'Saving changes {{count, number}} parts, listed below.',
     linkedParts: 'Parts',
     changingParts: 'Will change',
     unchangedParts: 'Stay as they are',

@@ -31,6 +31,7 @@ export const samples: Translation<typeof source> = {
     mixedMaterialsTitle: '異なる建材に同じ試料番号が付いています',
     mixedMaterialsMessage: '同じ試料で判断してよいか、保存する前に確認してください。',
     changedTitle: 'ほかの人がこの結果を変更しました',
+    changeHint_other: '保存すると、下記の{{count, number}}箇所が変更されます。',
     linkedParts: '対象の箇所',
     changingParts: '変更される箇所',
     unchangedParts: '変更されない箇所',

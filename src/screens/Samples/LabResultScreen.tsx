@@ -110,7 +110,12 @@ function LabResultEditor({
             message={t('samples.form.mixedMaterialsMessage')}
           />
         )}
-        <LabResultFields control={control} group={group} disabled={isReadOnly} />
+        <LabResultFields
+          control={control}
+          group={group}
+          changeCount={changes.length}
+          disabled={isReadOnly}
+        />
         <LinkedParts
           title={t('samples.form.changingParts')}
           entries={changes}

@@ -21,10 +21,12 @@ const QUALITATIVE_METHODS = ['JIS A 1481-1', 'JIS A 1481-2'];
 interface LabResultFieldsProps {
   control: Control<LabResultValues, unknown, LabResult>;
   group: SampleGroup<PartSummary>;
+  /** The number of parts that saving would change. */
+  changeCount: number;
   disabled: boolean;
 }
 
-export function LabResultFields({ control, group, disabled }: LabResultFieldsProps) {
+export function LabResultFields({ control, group, changeCount, disabled }: LabResultFieldsProps) {
   const { t } = useTranslation();
   const isDetected = useWatch({ control, name: 'result' }) === 'detected';
   const resultOptions = SAMPLE_RESULTS.map((value) => {
@@ -41,6 +43,9 @@ export function LabResultFields({ control, group, disabled }: LabResultFieldsPro
           <TileField
             {...field}
             label={t('samples.form.result')}
+            hint={
+              changeCount > 0 ? t('samples.form.changeHint', { count: changeCount }) : undefined
+            }
             options={resultOptions}
             columnCount={2}
             disabled={disabled}

@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { EMPTY_PATCH, planBulkEdit, type FindingPatch } from '@/domain/bulkEdit';
-import { isLevelMissing, isLevelRequired, type PartSummary } from '@/domain/findings';
+import {
+  isLevelMissing,
+  isLevelRequired,
+  type FindingChange,
+  type PartSummary,
+} from '@/domain/findings';
 import { listMaterials, optionalSampleId } from '@/domain/samples';
 import { useDiscardQuestion } from '@/hooks/useLeaveGuard';
 
-import { useBulkSave } from '../hooks/useBulkSave';
 import { useSampleGroups } from '../hooks/useSampleGroups';
 import { BulkSaveFooter } from './BulkSaveFooter';
 import { EvidenceField, JudgementField, LevelField } from './FindingFields';
@@ -16,15 +20,14 @@ import { SampleIdField } from './SampleIdField';
 interface BulkEditSheetProps {
   projectId: string;
   parts: PartSummary[];
-  onSaved(): void;
+  onSave(changes: FindingChange[]): void;
   onClose(): void;
 }
 
 /** Sets the judgement, level, evidence or sample ID of all `parts`. */
-export function BulkEditSheet({ projectId, parts, onSaved, onClose }: BulkEditSheetProps) {
+export function BulkEditSheet({ projectId, parts, onSave, onClose }: BulkEditSheetProps) {
   const { t } = useTranslation();
   const askToDiscard = useDiscardQuestion();
-  const save = useBulkSave(onSaved);
   const sampleGroups = useSampleGroups(projectId);
   const [choices, setChoices] = useState(EMPTY_PATCH);
   const [sampleIdText, setSampleIdText] = useState('');
@@ -56,7 +59,7 @@ export function BulkEditSheet({ projectId, parts, onSaved, onClose }: BulkEditSh
         <BulkSaveFooter
           changes={changes}
           disabled={!sampleId.success || missingLevelCount > 0}
-          onSave={() => void save(changes)}
+          onSave={() => onSave(changes)}
         />
       }
     >

@@ -9,8 +9,10 @@ import type { Part } from '@/domain/entities';
 import { isSurveyed } from '@/domain/findings';
 import { spacing } from '@/theme/theme';
 
+import { useBulkEdit } from '../hooks/useBulkEdit';
 import type { PartSurveyState } from '../hooks/usePartSurvey';
 import { SameMaterialSheet } from './SameMaterialSheet';
+import { UndoBar } from './UndoBar';
 
 /** What can be done with a judgement once it is chosen: copy it to other parts, or withdraw it. */
 export function FindingActions({ survey }: { survey: PartSurveyState }) {
@@ -18,6 +20,7 @@ export function FindingActions({ survey }: { survey: PartSurveyState }) {
   const { form, control, submit } = survey;
   const judgement = useWatch({ control, name: 'judgement' });
   const [source, setSource] = useState<Part>();
+  const bulkEdit = useBulkEdit(() => setSource(undefined));
   if (!isSurveyed({ judgement })) return null;
 
   function openSameMaterial(saved: Part): void {
@@ -33,6 +36,7 @@ export function FindingActions({ survey }: { survey: PartSurveyState }) {
 
   return (
     <View style={styles.actions}>
+      <UndoBar bulkEdit={bulkEdit} />
       <Button
         variant="tinted"
         icon="copy"
@@ -49,12 +53,18 @@ export function FindingActions({ survey }: { survey: PartSurveyState }) {
         label={t('survey.form.resetJudgement')}
         onPress={resetJudgement}
       />
-      {source && <SameMaterialSheet source={source} onClose={() => setSource(undefined)} />}
+      {source && (
+        <SameMaterialSheet
+          source={source}
+          onSave={bulkEdit.save}
+          onClose={() => setSource(undefined)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.xs },
+  actions: { gap: spacing.sm },
   hint: { textAlign: 'center' },
 });

@@ -13,7 +13,7 @@ const COMMON_REASONS = ['locked', 'outOfReach', 'concealed', 'inUse'] as const;
 /** "Could not inspect" and its reason. */
 export function InspectionSection({ survey }: { survey: PartSurveyState }) {
   const { t } = useTranslation();
-  const { control, isReadOnly } = survey;
+  const { form, control, isReadOnly } = survey;
   const isInaccessible = useWatch({ control, name: 'isInaccessible' });
   const reasons = COMMON_REASONS.map((reason) => t(`survey.form.reasons.${reason}`));
   return (
@@ -26,7 +26,10 @@ export function InspectionSection({ survey }: { survey: PartSurveyState }) {
             label={t('survey.form.inaccessible')}
             hint={value ? t('survey.form.inaccessibleHint') : undefined}
             value={value}
-            onChange={onChange}
+            onChange={(isOn) => {
+              form.clearErrors('judgement');
+              onChange(isOn);
+            }}
             disabled={isReadOnly}
           />
         )}

@@ -41,7 +41,6 @@ export function MaterialSection({ survey }: { survey: PartSurveyState }) {
         name="quantity"
         label={t('partField.quantity')}
         inputMode="decimal"
-        isOptional
         disabled={isReadOnly}
       />
       {hasQuantity && (

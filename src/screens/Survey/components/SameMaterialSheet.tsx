@@ -7,12 +7,11 @@ import { Sheet } from '@/components/shared/overlay/Sheet';
 import { Text } from '@/components/shared/Text';
 import { isSafeTarget, planBulkEdit } from '@/domain/bulkEdit';
 import type { Part } from '@/domain/entities';
-import { isSameMaterial } from '@/domain/findings';
+import { isSameMaterial, type FindingChange } from '@/domain/findings';
 import { formatMaterial } from '@/i18n/partLabels';
 import { spacing } from '@/theme/theme';
 
 import { describeFinding } from '../describeFinding';
-import { useBulkSave } from '../hooks/useBulkSave';
 import { usePartSummaries } from '../hooks/usePartSummaries';
 import { useSelection } from '../hooks/useSelection';
 import { BulkSaveFooter } from './BulkSaveFooter';
@@ -21,13 +20,13 @@ import { PartRow } from './PartRow';
 
 interface SameMaterialSheetProps {
   source: Part;
+  onSave(changes: FindingChange[]): void;
   onClose(): void;
 }
 
 /** Copies the finding of `source` to the chosen parts of the same material. */
-export function SameMaterialSheet({ source, onClose }: SameMaterialSheetProps) {
+export function SameMaterialSheet({ source, onSave, onClose }: SameMaterialSheetProps) {
   const { t } = useTranslation();
-  const save = useBulkSave(onClose);
   const matchingParts = usePartSummaries(source.projectId).filter(
     (part) =>
       part.id !== source.id && isSameMaterial(part.materialCategory, source.materialCategory),
@@ -59,7 +58,7 @@ export function SameMaterialSheet({ source, onClose }: SameMaterialSheetProps) {
       subtitle={subtitle}
       layout="list"
       onClose={onClose}
-      footer={<BulkSaveFooter changes={changes} onSave={() => void save(changes)} />}
+      footer={<BulkSaveFooter changes={changes} onSave={() => onSave(changes)} />}
     >
       <View style={styles.toolbar}>
         <Text variant="caption" style={styles.hint}>

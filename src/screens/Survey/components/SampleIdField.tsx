@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SuggestionChips } from '@/components/shared/form/SuggestionChips';
 import { TextField, type TextFieldProps } from '@/components/shared/form/TextField';
+import { IconButton } from '@/components/shared/IconButton';
 import {
   getNextSampleId,
   hasMaterial,
@@ -20,7 +21,9 @@ interface SampleIdFieldProps extends Omit<TextFieldProps, 'label'> {
 /** Proposes the next free sample ID, and the existing samples of the same material. */
 export function SampleIdField({ groups, materialCategories, ...field }: SampleIdFieldProps) {
   const { t } = useTranslation();
+  const label = t('partField.sampleId');
   const sampleId = normalizeSampleId(field.value);
+  const isEmpty = sampleId === '';
   const isSameMaterial = (group: SampleGroup) =>
     materialCategories.every((category) => hasMaterial(group, category));
 
@@ -29,7 +32,6 @@ export function SampleIdField({ groups, materialCategories, ...field }: SampleId
   for (const group of groups.filter(isSameMaterial).reverse()) {
     idsByLabel.set(t('survey.sampleId.existing', { sampleId: group.sampleId }), group.sampleId);
   }
-  const suggestions = [...idsByLabel].filter(([, id]) => id !== sampleId).map(([label]) => label);
 
   function getHint(): string | undefined {
     const group = groups.find((candidate) => candidate.sampleId === sampleId);
@@ -46,16 +48,27 @@ export function SampleIdField({ groups, materialCategories, ...field }: SampleId
 
   return (
     <TextField
-      label={t('partField.sampleId')}
+      label={label}
+      accessory={
+        !field.disabled &&
+        !isEmpty && (
+          <IconButton
+            variant="plain"
+            icon="x"
+            label={t('action.clearField', { label })}
+            onPress={() => field.onChange('')}
+          />
+        )
+      }
       hint={getHint()}
       autoCapitalize="characters"
       autoCorrect={false}
       {...field}
     >
-      {!field.disabled && (
+      {!field.disabled && isEmpty && (
         <SuggestionChips
-          suggestions={suggestions}
-          onSelect={(label) => field.onChange(idsByLabel.get(label) ?? label)}
+          suggestions={[...idsByLabel.keys()]}
+          onSelect={(suggestion) => field.onChange(idsByLabel.get(suggestion) ?? '')}
         />
       )}
     </TextField>

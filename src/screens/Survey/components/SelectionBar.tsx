@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/shared/Button';
-import type { PartSummary } from '@/domain/findings';
+import type { FindingChange, PartSummary } from '@/domain/findings';
 import { spacing } from '@/theme/theme';
 
 import type { Selection } from '../hooks/useSelection';
@@ -16,6 +16,7 @@ interface SelectionBarProps {
   /** The parts that match the search and filter. */
   visibleParts: PartSummary[];
   selection: Selection;
+  onSave(changes: FindingChange[]): void;
   onStop(): void;
 }
 
@@ -25,6 +26,7 @@ export function SelectionBar({
   parts,
   visibleParts,
   selection,
+  onSave,
   onStop,
 }: SelectionBarProps) {
   const { t } = useTranslation();
@@ -68,7 +70,7 @@ export function SelectionBar({
         <BulkEditSheet
           projectId={projectId}
           parts={selectedParts}
-          onSaved={onStop}
+          onSave={onSave}
           onClose={() => setIsEditing(false)}
         />
       )}

@@ -16,6 +16,7 @@ import { groupByRoom, type RoomGroup } from '@/domain/rooms';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { spacing } from '@/theme/theme';
 
+import { useBulkEdit } from '../hooks/useBulkEdit';
 import { useSelection } from '../hooks/useSelection';
 import { useSurveyFilter } from '../hooks/useSurveyFilter';
 import { PartList } from './PartList';
@@ -23,6 +24,7 @@ import { PartRow } from './PartRow';
 import { RoomCheckbox } from './RoomCheckbox';
 import { SelectionBar } from './SelectionBar';
 import { SurveyShortcuts } from './SurveyShortcuts';
+import { UndoBar } from './UndoBar';
 
 interface SurveyListProps {
   project: Project;
@@ -38,6 +40,7 @@ export function SurveyList({ project, parts, activePartId, onOpenPart }: SurveyL
   const { query, setQuery, filter, setFilter, filterOptions, visibleParts, clear } =
     useSurveyFilter(parts);
   const selection = useSelection();
+  const bulkEdit = useBulkEdit(stopSelecting);
   const [isSelectionStarted, setIsSelectionStarted] = useState(false);
   const partsByRoom = useMemo(
     () => new Map(groupByRoom(parts).map((room) => [room.key, room.parts])),
@@ -96,19 +99,12 @@ export function SurveyList({ project, parts, activePartId, onOpenPart }: SurveyL
           onChange={setQuery}
           style={styles.search}
         />
-        {isSelecting && (
+        {canEdit && (
           <IconButton
-            variant="accent"
-            icon="x"
-            label={t('survey.selection.stop')}
-            onPress={stopSelecting}
-          />
-        )}
-        {canEdit && !isSelecting && (
-          <IconButton
+            variant={isSelecting ? 'accent' : 'surface'}
             icon="check-square"
-            label={t('survey.selection.start')}
-            onPress={startSelecting}
+            label={t(isSelecting ? 'survey.selection.stop' : 'survey.selection.start')}
+            onPress={isSelecting ? stopSelecting : startSelecting}
           />
         )}
       </View>
@@ -127,13 +123,15 @@ export function SurveyList({ project, parts, activePartId, onOpenPart }: SurveyL
         activePartId={activePartId}
         scrollResetKey={`${filter}:${query}`}
       />
-      <View style={!isTablet && styles.aboveTabBar}>
+      <View style={[styles.actions, !isTablet && styles.aboveTabBar]}>
+        {canEdit && !isSelecting && <UndoBar bulkEdit={bulkEdit} />}
         {isSelecting && (
           <SelectionBar
             projectId={project.id}
             parts={parts}
             visibleParts={visibleParts}
             selection={selection}
+            onSave={bulkEdit.save}
             onStop={stopSelecting}
           />
         )}
@@ -154,5 +152,6 @@ const styles = StyleSheet.create({
   list: { flex: 1, gap: spacing.xs },
   toolbar: { flexDirection: 'row', gap: spacing.sm },
   search: { flex: 1 },
-  aboveTabBar: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  actions: { gap: spacing.sm, paddingTop: spacing.xs },
+  aboveTabBar: { paddingBottom: spacing.sm },
 });

@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { toast } from 'sonner-native';
 
 import type { Part } from '@/domain/entities';
@@ -7,9 +8,13 @@ import { findNextUnsurveyedPart } from '@/domain/findings';
 import { getPartSurveyValues, partSurveySchema } from '@/domain/partSurveyForm';
 import { useAccount } from '@/hooks/useAccount';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import { listPartSummaries, saveFinding } from '@/repositories/findings';
+import { saveFinding } from '@/repositories/findings';
+import { listPartSummaries } from '@/repositories/partSummaries';
 
 import { getPartDraftKey, type OpenedPart } from './useOpenedPart';
+
+const SAVED_TOAST_DURATION_MS = 1500;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface PartSurveyCallbacks {
   onOpenPart(partId: string): void;
@@ -24,6 +29,7 @@ export function usePartSurvey(opened: OpenedPart, { onOpenPart, onFinished }: Pa
   const { t } = useTranslation();
   const { context } = useAccount();
   const { part } = opened;
+  const [openedAt] = useState(() => context.clock.now().getTime());
 
   const recordForm = useRecordForm({
     draftKey: getPartDraftKey(part.id),
@@ -33,25 +39,32 @@ export function usePartSurvey(opened: OpenedPart, { onOpenPart, onFinished }: Pa
     save: (survey, openedPart = part) => saveFinding(context, openedPart, survey),
   });
 
-  function announceSave({ partNumber }: Part, description?: string): void {
+  function finish({ partNumber }: Part, description?: string): void {
     Keyboard.dismiss();
-    toast.success(t('survey.form.saved', { partNumber }), { id: 'partSaved', description });
+    toast.success(t('survey.form.saved', { partNumber }), {
+      description,
+      duration: description ? undefined : SAVED_TOAST_DURATION_MS,
+    });
+    onFinished?.();
   }
 
   function save(): Promise<void> {
-    return recordForm.submit((saved) => {
-      announceSave(saved);
-      onFinished?.();
-    });
+    return recordForm.submit(finish);
   }
 
-  function saveAndOpenNext(): Promise<void> {
-    return recordForm.submit((saved) => {
+  async function saveAndOpenNext(): Promise<void> {
+    // The second tap of a double tap reaches the next part's form, and must not skip that part.
+    const elapsedMs = context.clock.now().getTime() - openedAt;
+    if (!recordForm.isDirty && elapsedMs < DOUBLE_TAP_INTERVAL_MS) return;
+    await recordForm.submit((saved) => {
       const parts = listPartSummaries(context.database, saved.projectId);
       const nextPart = findNextUnsurveyedPart(parts, saved.id);
-      announceSave(saved, nextPart ? undefined : t('survey.form.nothingLeft'));
-      if (nextPart) onOpenPart(nextPart.id);
-      else onFinished?.();
+      if (!nextPart) return finish(saved, t('survey.form.nothingLeft'));
+      // A toast would cover the title of the next part.
+      AccessibilityInfo.announceForAccessibility(
+        t('survey.form.saved', { partNumber: saved.partNumber }),
+      );
+      onOpenPart(nextPart.id);
     });
   }
 
