@@ -7,7 +7,6 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/platform/ServicesContext';
 import { getLocalFile } from '@/repositories/localFiles';
 import { useSyncStatus } from '@/store/useSyncStatus';
-import { reportError } from '@/sync/errorReports';
 
 /** No sync event announces a finished upload, so a missing file is requested again. */
 const RETRY_INTERVAL_MS = 15_000;
@@ -65,7 +64,7 @@ export function useFileUri(
         return { status: 'ready', uri: await files.getUri(path) };
       } catch (error) {
         const status = classifyDownloadError(error);
-        if (status === 'failed') reportError(reporter, error, 'file.download');
+        if (status === 'failed') reporter.recordError(error, 'file.download');
         return { status };
       }
     }

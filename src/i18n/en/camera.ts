@@ -32,7 +32,7 @@ export const camera = {
     part: 'Part',
     date: 'Date',
     surveyor: 'Surveyor',
-    partText: 'No. {{partNumber}} {{room}}, {{location}}',
+    partText: '{{room}}, {{location}} (No.\u00A0{{partNumber}})',
     move: 'Move the board to the next corner',
     freeLine: 'Free line',
     textAndDate: 'Text and date',

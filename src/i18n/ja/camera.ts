@@ -36,7 +36,7 @@ export const camera: Translation<typeof source> = {
     part: '部位',
     date: '撮影日',
     surveyor: '調査者',
-    partText: 'No.{{partNumber}} {{room}} {{location}}',
+    partText: '{{room}} {{location}}（No.{{partNumber}}）',
     move: '黒板を次の隅へ移動',
     freeLine: '自由記入',
     textAndDate: '記入・撮影日',

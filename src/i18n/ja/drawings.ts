@@ -15,8 +15,8 @@ export const drawings: Translation<typeof source> = {
   floorHint: 'プロット時は、部位と同じ階の図面が最初に開きます。',
   availableOffline: 'オフライン利用可',
   notDownloaded: '未ダウンロード',
-  missing_other: '未ダウンロードの図面が{{count}}枚あります',
-  missingOnline: '現場へ行く前にダウンロードしてください。',
+  missing: '未ダウンロード {{count}}枚',
+  missingOnline: 'オフライン作業に必要です。',
   missingOffline: 'ネットワークに接続するとダウンロードできます。',
   download: 'ダウンロード',
   downloadAll: 'すべて取得',
@@ -76,6 +76,7 @@ export const drawings: Translation<typeof source> = {
     progress: '{{pageNumber}} / {{pageCount}}：{{name}}',
     done_other: '図面を{{count}}枚取り込みました',
     nothingImported: '取り込めませんでした',
+    requirements: '取り込めるのは、50 MBまでのPDF（200ページ以内）と画像です。',
     chooseOther: '別のファイルを選ぶ',
     pageFailed: 'このページは描画できません。選択を外すと、ほかのページを取り込めます。',
     failed:

@@ -84,6 +84,8 @@ function PartCamera({ project, part }: { project: Project; part: Part }) {
                 ref={camera}
                 facing="back"
                 ratio="4:3"
+                // Otherwise iOS saves a portrait photo whenever the device faces a ceiling or a floor.
+                responsiveOrientationWhenOrientationLocked
                 enableTorch={isTorchOn}
                 onCameraReady={() => setCameraState('ready')}
                 onMountError={() => setCameraState('failed')}

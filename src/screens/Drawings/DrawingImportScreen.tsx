@@ -2,14 +2,12 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/shared/Button';
-import { LoadingState } from '@/components/shared/EmptyState';
-import { FooterBar } from '@/components/shared/FooterBar';
+import { EmptyState, LoadingState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import type { ScreenProps } from '@/navigation/stack';
 import type { PdfRasterizerHandle } from '@/platform/pdfRasterizer';
 import { useServices } from '@/platform/ServicesContext';
-import { layout } from '@/theme/layout';
 
 import { PageChooser } from './components/PageChooser';
 import { RefusedFiles } from './components/RefusedFiles';
@@ -26,8 +24,7 @@ export function DrawingImportScreen({ route, navigation }: ScreenProps<'DrawingI
     navigation.replace('DrawingImport', { projectId, files: pickedFiles }),
   );
   const hasPages = staged !== undefined && staged.pages.length > 0;
-  const subtitle =
-    staged && t(hasPages ? 'drawings.import.subtitle' : 'drawings.import.nothingImported');
+  const subtitle = hasPages ? t('drawings.import.subtitle') : undefined;
 
   return (
     <Screen title={t('drawings.import.title')} subtitle={subtitle}>
@@ -35,18 +32,17 @@ export function DrawingImportScreen({ route, navigation }: ScreenProps<'DrawingI
       {!staged && <LoadingState message={t('drawings.import.reading')} />}
       {hasPages && <PageChooser projectId={projectId} staged={staged} />}
       {staged && !hasPages && (
-        <>
-          <ScrollColumn>
-            <RefusedFiles files={staged.refusedFiles} />
-          </ScrollColumn>
-          <FooterBar>
-            <Button
-              label={t('drawings.import.chooseOther')}
-              onPress={() => pickFiles('files')}
-              style={layout.fill}
-            />
-          </FooterBar>
-        </>
+        <ScrollColumn>
+          <RefusedFiles files={staged.refusedFiles} />
+          <EmptyState
+            icon="file"
+            tone="neutral"
+            title={t('drawings.import.nothingImported')}
+            message={t('drawings.import.requirements')}
+          >
+            <Button label={t('drawings.import.chooseOther')} onPress={() => pickFiles('files')} />
+          </EmptyState>
+        </ScrollColumn>
       )}
     </Screen>
   );

@@ -38,7 +38,7 @@ test('one drawing can be downloaded', async () => {
   await press('Download');
 
   expect(await screen.findByText('Available offline')).toBeOnTheScreen();
-  expect(screen.getByText('1 drawing is not on this device')).toBeOnTheScreen();
+  expect(screen.getByText('1 not downloaded')).toBeOnTheScreen();
 });
 
 test('the whole project can be downloaded', async () => {

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useElementSize } from '@/components/drawing/useElementSize';
 import { fitDrawing, type Size } from '@/domain/viewport';
 import { useServices } from '@/platform/ServicesContext';
-import { reportError } from '@/sync/errorReports';
 import { colors } from '@/theme/theme';
 
 import type { CameraSession } from '../hooks/useCameraSession';
@@ -68,7 +67,7 @@ function ShotImage({ path }: { path: string }) {
   useEffect(() => {
     files
       .getUri(path)
-      .then(setUri, (error: unknown) => reportError(reporter, error, 'camera.preview'));
+      .then(setUri, (error: unknown) => reporter.recordError(error, 'camera.preview'));
   }, [files, reporter, path]);
   if (!uri) return null;
   return (

@@ -10,7 +10,6 @@ import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { formatLocation, formatPartRoom } from '@/i18n/partLabels';
 import { useServices } from '@/platform/ServicesContext';
-import { reportError } from '@/sync/errorReports';
 
 import { useBoardSettings } from './useBoardSettings';
 import { usePhotoDraft } from './usePhotoDraft';
@@ -51,7 +50,7 @@ export function useCameraSession(
       try {
         await run();
       } catch (error) {
-        reportError(reporter, error, failureKey);
+        reporter.recordError(error, failureKey);
         toast.error(t(failureKey));
       }
     },

@@ -11,7 +11,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/platform/ServicesContext';
 import { listMissingFileKeys } from '@/repositories/drawings';
-import { reportError } from '@/sync/errorReports';
 
 interface DrawingDownload {
   downloadDrawings(drawings: Drawing[]): Promise<void>;
@@ -54,7 +53,7 @@ export function useDrawingDownload(projectId: string): DrawingDownload {
       } catch (error) {
         if (signal.aborted) return undefined;
         failure = classifyDownloadError(error);
-        if (failure === 'failed') reportError(reporter, error, 'drawing.download');
+        if (failure === 'failed') reporter.recordError(error, 'drawing.download');
         if (failure !== 'notUploaded') break;
       }
     }

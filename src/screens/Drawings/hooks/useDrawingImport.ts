@@ -14,7 +14,6 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { PdfError } from '@/platform/pdfRasterizer';
-import { reportError } from '@/sync/errorReports';
 
 import { importPages, readPageLines } from '../import/importPages';
 import type { ImportPage } from '../import/stageFiles';
@@ -77,7 +76,7 @@ export function useDrawingImport(projectId: string, staged: StagedPages) {
         },
       });
     } catch (error) {
-      reportError(workspace.reporter, error, 'drawing.import');
+      workspace.reporter.recordError(error, 'drawing.import');
       if (error instanceof PdfError) setFailedPage(currentPage);
       else toast.error(t('drawings.import.failed'));
     } finally {

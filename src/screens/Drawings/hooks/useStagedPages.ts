@@ -4,7 +4,6 @@ import { useAccount } from '@/hooks/useAccount';
 import type { PickedFile } from '@/platform/media';
 import type { PdfRasterizerHandle } from '@/platform/pdfRasterizer';
 import { useServices } from '@/platform/ServicesContext';
-import { reportError } from '@/sync/errorReports';
 
 import { createPreview, type PagePreview } from '../import/importPages';
 import { stageFiles, type ImportWorkspace, type StagingResult } from '../import/stageFiles';
@@ -40,7 +39,7 @@ export function useStagedPages(
       .remove(parentDirectory)
       .then(() => stageFiles(workspace, pickedFiles))
       .catch((error: unknown): StagingResult => {
-        reportError(reporter, error, 'drawing.stage');
+        reporter.recordError(error, 'drawing.stage');
         return {
           pages: [],
           refusedFiles: pickedFiles.map(({ name }) => ({ name, reason: 'unreadable' })),
@@ -51,7 +50,7 @@ export function useStagedPages(
     return () => {
       staging
         .then(() => files.remove(directory))
-        .catch((error: unknown) => reportError(reporter, error, 'drawing.cleanUp'));
+        .catch((error: unknown) => reporter.recordError(error, 'drawing.cleanUp'));
     };
   });
   useEffect(() => startStaging(), []);
@@ -72,7 +71,7 @@ export function usePagePreviews(
     let isCurrent = true;
     void createPreview(workspace, nextPage)
       .catch((error: unknown): PagePreview => {
-        if (isCurrent) reportError(workspace.reporter, error, 'drawing.preview');
+        if (isCurrent) workspace.reporter.recordError(error, 'drawing.preview');
         return { lines: [] };
       })
       .then((preview) => setPreviews((current) => ({ ...current, [nextPage.key]: preview })));

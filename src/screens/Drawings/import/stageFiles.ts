@@ -4,7 +4,6 @@ import { MAX_FILE_BYTES, MAX_PDF_PAGE_COUNT } from '@/domain/limits';
 import type { ImageFile, PickedFile } from '@/platform/media';
 import { PdfError, type PdfRasterizerHandle } from '@/platform/pdfRasterizer';
 import type { Services } from '@/platform/services';
-import { reportError } from '@/sync/errorReports';
 
 export const PDF_MIME = 'application/pdf';
 
@@ -79,7 +78,7 @@ async function copyFile(
     await workspace.files.copyFromUri(picked.uri, path);
     return { picked, path };
   } catch (error) {
-    reportError(workspace.reporter, error, 'drawing.copy');
+    workspace.reporter.recordError(error, 'drawing.copy');
     return { picked };
   }
 }
@@ -105,7 +104,7 @@ async function inspectFile(
       : { name, mime: PDF_MIME, path, pageCount };
   } catch (error) {
     if (error instanceof PdfError && error.code !== 'renderFailed') return error.code;
-    reportError(reporter, error, 'drawing.open');
+    reporter.recordError(error, 'drawing.open');
     return isPdf ? 'unreadable' : 'damaged';
   }
 }
