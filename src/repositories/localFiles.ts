@@ -104,7 +104,7 @@ export function releaseUploads(
   }
 }
 
-/** Allows the files to be removed unconfirmed, once no record names them. */
+/** Allows the files to be removed if their upload has failed and no record names them. */
 export function markFilesDiscarded(context: RepositoryContext, fileKeys: string[]): void {
   fileKeys.forEach((fileKey) => updateLocalFile(context, fileKey, { isDiscarded: true }));
 }

@@ -49,11 +49,11 @@ const CHOICES_BY_FIELD: Record<string, (t: TFunction, database: Database) => Cho
   workType: (t) => createChoices(WORK_TYPES, (value) => t(`workType.${value}`)),
   result: (t) => createChoices(SAMPLE_RESULTS, (value) => t(`sampleResult.${value}`)),
   asbestosTypes: (t) => createChoices(ASBESTOS_TYPES, (value) => t(`asbestosType.${value}`)),
-  kind: (t) => createChoices(SHAPE_KINDS, (value) => t(`sync.value.shapeKind.${value}`)),
+  kind: (t) => createChoices(SHAPE_KINDS, (value) => t(`map.editor.tool.${value}`)),
   stroke: (t) =>
     COLOR_NAMES.map((name) => ({
       value: STROKE_COLORS[name],
-      label: t(`sync.value.color.${name}`),
+      label: t(`map.editor.color.${name}`),
     })),
   clientId: (_t, database) => createNameChoices(listClients(database)),
   partnerCompanyIds: (_t, database) =>

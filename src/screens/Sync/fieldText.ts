@@ -47,6 +47,8 @@ export function getFieldLabel(t: TFunction, entity: EntityName, field: string): 
   if (entity === 'part' && hasKey(en.partField, field)) return t(`partField.${field}`);
   if (entity === 'project' && hasKey(en.projectField, field)) return t(`projectField.${field}`);
   if (entity === 'client' && hasKey(en.clientField, field)) return t(`clientField.${field}`);
+  if (entity === 'govReport' && hasKey(en.government.field, field))
+    return t(`government.field.${field}`);
   if (entity === 'reportFile' && field === 'kind') return undefined;
   return hasKey(en.sync.field, field) ? t(`sync.field.${field}`) : undefined;
 }
@@ -88,7 +90,7 @@ function formatValue(wording: Wording, field: string, values: FieldValues): stri
   const text = String(value);
   const choices = listChoices(t, database, field);
   if (choices) {
-    const unknownLabel = t(field === 'stroke' ? 'sync.value.color.other' : 'sync.value.unknown');
+    const unknownLabel = t(field === 'stroke' ? 'sync.value.otherColor' : 'sync.value.unknown');
     return [value]
       .flat()
       .map((item) => choices.find((choice) => choice.value === item)?.label ?? unknownLabel)
@@ -134,7 +136,7 @@ function formatValue(wording: Wording, field: string, values: FieldValues): stri
 function describeExtraItems(t: TFunction, extra: Record<string, string>): FieldText[] {
   return Object.entries(extra).map(([itemKey, text]) => ({
     key: `extra.${itemKey}`,
-    label: t('sync.field.extra'),
+    label: getFieldLabel(t, 'govReport', itemKey) ?? t('sync.field.extra'),
     text: text || null,
   }));
 }

@@ -109,6 +109,28 @@ describe('the file of a deleted photo', () => {
     expect(device.hasFile(photo.fileKey)).toBe(true);
   });
 
+  test('is uploaded when this user deleted its part, which a colleague can restore', async () => {
+    const { device, fakeApi, part } = fixture;
+    const photo = await device.takePhoto(part);
+    deleteRecord(device.context, 'part', part);
+
+    await device.sync();
+
+    expect(fakeApi.state.files.has(photo.fileKey)).toBe(true);
+  });
+
+  test('is given up when its upload had failed', async () => {
+    const { device, part } = fixture;
+    const photo = await device.takePhoto(part);
+    device.intercept('/files', answerWithError(409, 'file_conflict'));
+    await device.sync();
+
+    deleteRecord(device.context, 'photo', photo);
+    await device.sync();
+
+    expect(device.status.pendingCount).toBe(0);
+  });
+
   test('stays until it is confirmed when a colleague deleted its part', async () => {
     const { device, office, part } = fixture;
     const photo = await device.takePhoto(part);

@@ -23,10 +23,11 @@ const getStatement = cacheStatements((database) => {
       ),
     );
   });
-  // A record that someone else deleted can be restored, so the server still needs its files.
+  // A deleted record can be restored, so the server still needs its files. Deleting the record is
+  // also the only way to give up an upload that keeps failing.
   const isExpendable = or(
     inArray(localFiles.state, ['uploaded', 'waiting']),
-    eq(localFiles.isDiscarded, true),
+    and(eq(localFiles.state, 'failed'), eq(localFiles.isDiscarded, true)),
   );
   return database
     .select({ fileKey: localFiles.fileKey })
