@@ -37,7 +37,7 @@ export function resendEntry(
     const resentKeys = new Set([formatRecordKey(entry)]);
     for (const candidate of sortParentsFirst(entries)) {
       const isWaiting =
-        (candidate.reason === 'parentRefused' || candidate.reason === 'serverRestored') &&
+        candidate.reason !== 'invalid' &&
         listReferences(candidate.entity, candidate.payload).some((parent) =>
           resentKeys.has(formatRecordKey(parent)),
         );

@@ -40,10 +40,10 @@ export function createRecord<Entity extends EntityName>(
 ): RecordByEntity[Entity] {
   const payload = pickFields(fields, listEditableFields(entity));
   const record = buildNewRecord(context, { entity, entityId: id }, payload);
-  runTransaction(context, () =>
+  const version = runTransaction(context, () =>
     enqueueEdit(context, entity, record, { op: 'create', payload, baseVersion: 0 }),
   );
-  return record as unknown as RecordByEntity[Entity];
+  return { ...record, version } as unknown as RecordByEntity[Entity];
 }
 
 export function buildNewRecord(

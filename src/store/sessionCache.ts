@@ -1,6 +1,5 @@
 import type { Session } from '@/api/auth';
 import type { Services } from '@/platform/services';
-import { reportError } from '@/sync/errorReports';
 
 export const SESSION_KEY = 'session';
 
@@ -15,7 +14,7 @@ export function createSessionCache({
   secureStore,
   reporter,
 }: Pick<Services, 'secureStore' | 'reporter'>): SessionCache {
-  const handleError = (error: unknown): void => reportError(reporter, error, 'session.cache');
+  const handleError = (error: unknown): void => reporter.recordError(error, 'session.cache');
   return {
     async load() {
       try {

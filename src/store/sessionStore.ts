@@ -5,7 +5,6 @@ import { requestSession, revokeSession, type Session } from '@/api/auth';
 import { createHttpClient } from '@/api/httpClient';
 import type { Services } from '@/platform/services';
 import type { AccountRuntime, AccountServices } from '@/sync/accountRuntime';
-import { reportError } from '@/sync/errorReports';
 import { openAccount } from '@/sync/openAccount';
 
 import { createSessionCache } from './sessionCache';
@@ -77,7 +76,7 @@ export function createSessionStore(services: SessionServices): SessionStore {
         set({ status: 'signedIn', expiredAccount: null, account });
         account.sync.start();
       } catch (error) {
-        reportError(reporter, error, 'session.open');
+        reporter.recordError(error, 'session.open');
         set({ status: 'failed' });
       }
     }
@@ -113,7 +112,7 @@ export function createSessionStore(services: SessionServices): SessionStore {
           // Not awaited: signing out must not wait for a slow network.
           revokeSession(http, tokens.refreshToken).catch((error: unknown) => {
             if (error instanceof ApiError && (error.isOffline || error.status === 401)) return;
-            reportError(reporter, error, 'session.revoke');
+            reporter.recordError(error, 'session.revoke');
           });
         }),
       close: () =>

@@ -1,12 +1,12 @@
 import type { ApiClient } from '@/api/ApiClient';
 import { ApiError } from '@/api/ApiError';
+import { MAX_PUSH_CHANGE_COUNT } from '@/domain/limits';
 import type { Services } from '@/platform/services';
 import type { RepositoryContext } from '@/repositories/context';
 import { hasQueuedChanges } from '@/repositories/replica/queue';
 import type { SyncFailure, SyncStatusStore } from '@/store/syncStatusStore';
 
 import type { SyncNotice, SyncOutcome } from './cycle';
-import { reportError } from './errorReports';
 import { exchangeChanges } from './exchangeChanges';
 import type { FileTransfers } from './files/FileTransfers';
 import { getSyncState } from './syncState';
@@ -16,6 +16,8 @@ export const FIRST_RETRY_DELAY_MS = 2_000;
 const MAX_RETRY_DELAY_MS = 60_000;
 /** Covers live updates that were lost. */
 export const POLL_INTERVAL_MS = 120_000;
+/** On a weak signal a full batch could exceed the request timeout at every attempt. */
+export const SLOW_BATCH_SIZE = 25;
 const FULL_STORAGE_BYTES = 10 * 1024 * 1024;
 
 interface Dependencies {
@@ -34,6 +36,7 @@ export class SyncManager {
   private isStarted = false;
   private isConnected = true;
   private failureCount = 0;
+  private hasTimedOut = false;
   private lastCycle: Promise<SyncOutcome> = Promise.resolve('synced');
   private waitingCycle: Promise<SyncOutcome> | null = null;
   private debounceTimer: ReturnType<typeof setTimeout> | undefined;
@@ -114,7 +117,10 @@ export class SyncManager {
     // Later edits do not postpone the timer, so continuous editing still syncs.
     this.debounceTimer ??= setTimeout(() => {
       this.debounceTimer = undefined;
-      if (hasQueuedChanges(this.dependencies.context.database)) this.requestSync();
+      const { context, fileTransfers } = this.dependencies;
+      if (hasQueuedChanges(context.database)) this.requestSync();
+      // Deleting an unsent photo frees its space without a connection.
+      void fileTransfers.removeUnusedFiles();
     }, EDIT_DEBOUNCE_MS);
   }
 
@@ -126,11 +132,13 @@ export class SyncManager {
     status.setState({ isSyncing: true });
     try {
       const notify = (notice: SyncNotice): void => this.notify(notice);
-      await exchangeChanges({ context, http: api.http, signal, notify });
+      const batchSize = this.hasTimedOut ? SLOW_BATCH_SIZE : MAX_PUSH_CHANGE_COUNT;
+      await exchangeChanges({ context, http: api.http, signal, batchSize, notify });
       await fileTransfers.removeUnusedFiles();
       const { lastSyncedAt } = getSyncState(context.database);
       status.setState({ isOnline: true, failure: null, lastSyncedAt });
       this.failureCount = 0;
+      this.hasTimedOut = false;
       void fileTransfers.uploads.run();
       return 'synced';
     } catch (error) {
@@ -146,10 +154,11 @@ export class SyncManager {
     const { services, status } = this.dependencies;
     if (error instanceof ApiError && error.code === 'session_expired') return 'stopped';
     if (error instanceof ApiError && error.isOffline) {
+      this.hasTimedOut ||= error.code === 'timeout';
       status.setState({ isOnline: false, failure: null });
       return 'offline';
     }
-    if (this.failureCount === 1) reportError(services.reporter, error, 'sync.cycle');
+    if (this.failureCount === 1) services.reporter.recordError(error, 'sync.cycle');
     status.setState({ isOnline: this.isConnected, failure: await this.classifyFailure(error) });
     return 'failed';
   }

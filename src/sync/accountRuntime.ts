@@ -52,9 +52,13 @@ export function createAccountRuntime(
   const api = createApiClient(services, session, listeners);
 
   // The stored row is newer than a cached session, which is written only with its tokens.
-  const storedUser = getUser(database, session.user.id);
-  if (!storedUser) storeUser(context, session.user);
-  const userStore = createStore<User>(() => storedUser ?? session.user);
+  if (!getUser(database, session.user.id)) storeUser(context, session.user);
+  const readUser = (): User => {
+    const user = getUser(database, session.user.id) ?? session.user;
+    // A partner's pull carries no e-mail address.
+    return { ...user, email: user.email ?? session.user.email };
+  };
+  const userStore = createStore<User>(readUser);
   const status = createSyncStatusStore({
     ...getQueueCounts(database),
     lastSyncedAt: getSyncState(database).lastSyncedAt ?? null,
@@ -63,7 +67,7 @@ export function createAccountRuntime(
   context.transactions.subscribe((tables) => {
     if (PENDING_TABLES.some((table) => tables.has(table)))
       status.setState(getQueueCounts(database));
-    const user = tables.has('user') ? getUser(database, session.user.id) : undefined;
+    const user = tables.has('user') ? readUser() : undefined;
     if (user && !isEqualValue(user, userStore.getState())) userStore.setState(user);
   });
 

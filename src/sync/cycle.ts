@@ -18,5 +18,7 @@ export interface Cycle {
   context: RepositoryContext;
   http: AxiosInstance;
   signal: AbortSignal;
+  /** The most changes that one push carries. */
+  batchSize: number;
   notify(notice: SyncNotice): void;
 }

@@ -16,14 +16,15 @@ import { deleteChange, listRecordChanges, saveChange } from './queue';
 
 /**
  * Queues `edit` and updates the record's row, inside the open transaction. `record` is the record
- * as the user last saw it, and serves as the base when the device no longer has one.
+ * as the user last saw it, and serves as the base when the device no longer has one. Returns the
+ * version that the edit is queued against.
  */
 export function enqueueEdit(
   context: RepositoryContext,
   entity: EntityName,
   record: SyncedRecord,
   edit: Edit,
-): void {
+): number {
   const { database } = context;
   const key = { entity, entityId: record.id };
   const base = getServerState(database, key) ?? { record, isDeleted: record.version > 0 };
@@ -50,6 +51,7 @@ export function enqueueEdit(
   }
   refreshRow(context, key, base);
   if (edit.op === 'delete' || lastChange?.op === 'delete') refreshRowAndChildren(context, key);
+  return nextEdit.baseVersion;
 }
 
 /** Takes this device's earlier writes into account. Writing to what it deleted is a restore. */

@@ -56,6 +56,17 @@ export function deleteNotSentEntry(context: RepositoryContext, { sequence }: Not
   context.transactions.markChanged('notSent');
 }
 
+/** Gives the project's entries the purge as their reason, and returns their count. */
+export function markEntriesPurged(context: RepositoryContext, projectId: string): number {
+  context.transactions.markChanged('notSent');
+  return context.database
+    .update(notSentEntries)
+    .set({ reason: 'purged', errorCode: null })
+    .where(eq(notSentEntries.projectId, projectId))
+    .returning({ sequence: notSentEntries.sequence })
+    .all().length;
+}
+
 /** Combines consecutive changes of one record. Returns undefined when they cancel out. */
 export function combineChanges(changes: UnsentEdit[]): UnsentEdit | undefined {
   const [first] = changes;

@@ -13,7 +13,7 @@ export function formatReason(t: TFunction, entry: NotSentEntry): string {
     return t(`sync.notSent.reason.${errorCode}`);
   }
   const labels = invalidFields.flatMap((field) => getFieldLabel(t, entity, field) ?? []);
-  if (labels.length === 0) return t(`sync.notSent.reason.${reason}`);
+  if (reason !== 'invalid' || labels.length === 0) return t(`sync.notSent.reason.${reason}`);
   return t('sync.notSent.reason.invalidFields', { fields: labels.join(t('sync.value.separator')) });
 }
 

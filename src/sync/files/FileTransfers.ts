@@ -9,6 +9,7 @@ import {
 import {
   downloadFile,
   getAccountDirectory,
+  getDownloadDirectory,
   getFilePath,
   uploadFile,
   type TransferControls,
@@ -22,11 +23,16 @@ type FileReference = Pick<FileDescriptor, 'fileKey' | 'projectId'>;
 export class FileTransfers {
   readonly uploads: UploadQueue;
   private readonly sharedDownloads = new Map<string, Promise<string>>();
+  /** Settles when the downloads that a killed app left behind are gone. */
+  private readonly partialDownloadsRemoved: Promise<void>;
   private cleanedRevision = -1;
   private isStopped = false;
 
   constructor(private readonly dependencies: UploadDependencies) {
     this.uploads = new UploadQueue(dependencies);
+    this.partialDownloadsRemoved = dependencies.services.files
+      .remove(getDownloadDirectory(dependencies.context))
+      .catch((error) => this.reportCleanupError(error));
   }
 
   /** Returns the `FileStore` directory that holds everything of this account. */
@@ -71,18 +77,27 @@ export class FileTransfers {
     return download;
   }
 
-  async removeUnusedFiles(): Promise<void> {
+  /** Never rejects. */
+  removeUnusedFiles(): Promise<void> {
+    return this.deleteUnusedFiles().catch((error) => this.reportCleanupError(error));
+  }
+
+  async stop(): Promise<void> {
+    this.isStopped = true;
+    await this.uploads.stop();
+  }
+
+  private reportCleanupError(error: unknown): void {
+    this.dependencies.services.reporter.recordError(error, 'sync.cleanup');
+  }
+
+  private async deleteUnusedFiles(): Promise<void> {
     const { context, services } = this.dependencies;
     if (context.transactions.getRevision(FILE_USAGE_TABLES) === this.cleanedRevision) return;
     const fileKeys = listUnusedFileKeys(context.database);
     runTransaction(context, () => fileKeys.forEach((fileKey) => deleteLocalFile(context, fileKey)));
     this.cleanedRevision = context.transactions.getRevision(FILE_USAGE_TABLES);
     for (const fileKey of fileKeys) await services.files.remove(this.getPath(fileKey));
-  }
-
-  async stop(): Promise<void> {
-    this.isStopped = true;
-    await this.uploads.stop();
   }
 
   private async downloadIfMissing(
@@ -92,6 +107,7 @@ export class FileTransfers {
     const { context, services } = this.dependencies;
     const path = this.getPath(fileKey);
     if ((await services.files.getSize(path)) === null) {
+      await this.partialDownloadsRemoved;
       await downloadFile(this.dependencies, fileKey, controls);
     }
     if (!this.isStopped && !getLocalFile(context.database, fileKey)) {

@@ -7,7 +7,6 @@ import {
   type LocalFile,
 } from '@/repositories/localFiles';
 
-import { reportError } from '../errorReports';
 import { uploadFile, type TransferDependencies } from './transfer';
 
 export const MAX_RETRY_COUNT = 5;
@@ -35,7 +34,7 @@ export class UploadQueue {
   /** Resolves when no upload is due or the device is offline. Never rejects. */
   run(): Promise<void> {
     this.activeRun ??= this.uploadDueFiles()
-      .catch((error) => reportError(this.dependencies.services.reporter, error, 'sync.upload'))
+      .catch((error) => this.dependencies.services.reporter.recordError(error, 'sync.upload'))
       .finally(() => (this.activeRun = null));
     return this.activeRun;
   }
@@ -96,7 +95,7 @@ export class UploadQueue {
     const errorCode = error instanceof ApiError ? error.code : 'unknown';
     if (failureCount > MAX_RETRY_COUNT || isPermanentFailure(error)) {
       this.updatePendingFile(file, { state: 'failed', failureCount, errorCode });
-      reportError(this.dependencies.services.reporter, error, 'sync.upload');
+      this.dependencies.services.reporter.recordError(error, 'sync.upload');
       return;
     }
     this.updatePendingFile(file, { failureCount, errorCode });

@@ -29,6 +29,10 @@ export function getFilePath(context: RepositoryContext, fileKey: string): string
   return `${getAccountDirectory(context.user.id)}/files/${fileKey}`;
 }
 
+export function getDownloadDirectory(context: RepositoryContext): string {
+  return `${getAccountDirectory(context.user.id)}/downloads`;
+}
+
 /** Resolves only after the server has confirmed the file's SHA-256. */
 export async function uploadFile(
   dependencies: TransferDependencies,
@@ -58,7 +62,7 @@ export async function downloadFile(
 ): Promise<void> {
   const { context, services } = dependencies;
   const path = getFilePath(context, fileKey);
-  const temporaryPath = `${path}.${context.createId()}.download`;
+  const temporaryPath = `${getDownloadDirectory(context)}/${context.createId()}`;
   const url = `${services.apiUrl}/files/${encodeURIComponent(fileKey)}`;
   try {
     await runTransfer(dependencies, fileKey, controls, (options) =>

@@ -41,7 +41,11 @@ test('the offline work of an unassigned partner is under Not sent, with its file
 
   const entries = listNotSentEntries(device.database);
   expect(entries).toMatchObject([
-    { payload: { notes: 'a day of work' }, subject: { projectName: project.name } },
+    {
+      reason: 'purged',
+      payload: { notes: 'a day of work' },
+      subject: { projectName: project.name },
+    },
     { entityId: photo.id },
   ]);
   expect(entries.some((entry) => canResend(device.database, entry))).toBe(false);

@@ -7,9 +7,9 @@ import { formatRecordKey } from '@/domain/changes';
 import type { RepositoryContext } from '@/repositories/context';
 import { getUser } from '@/repositories/directory';
 import { listLocalFiles, updateLocalFile } from '@/repositories/localFiles';
-import { getQueueCounts } from '@/repositories/pendingCounts';
+
 import { getRecord } from '@/repositories/records';
-import { moveToNotSent } from '@/repositories/replica/notSentEntries';
+import { markEntriesPurged, moveToNotSent } from '@/repositories/replica/notSentEntries';
 import { groupByRecord, listChanges } from '@/repositories/replica/queue';
 import { getRow } from '@/repositories/replica/rows';
 
@@ -20,7 +20,6 @@ import { preserveRecord } from './preserveRecord';
 export function purgeProject(context: RepositoryContext, projectId: string): SyncNotice[] {
   const { database } = context;
   const project = getRecord(database, 'project', projectId);
-  const previousCount = getQueueCounts(database).notSentCount;
 
   preserveUnconfirmedFiles(context, projectId);
   const changes = listChanges(database).filter((change) => change.projectId === projectId);
@@ -30,7 +29,7 @@ export function purgeProject(context: RepositoryContext, projectId: string): Syn
   );
   deleteProjectRows(context, projectId);
 
-  const notSentCount = getQueueCounts(database).notSentCount - previousCount;
+  const notSentCount = markEntriesPurged(context, projectId);
   return project ? [{ type: 'purged', projectName: project.name, notSentCount }] : [];
 }
 

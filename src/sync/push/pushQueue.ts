@@ -15,8 +15,15 @@ function toPushChange(change: PendingChange): PushChange {
 }
 
 /** Sends batches until every remaining change is a conflict or waits for one. */
-export async function pushQueue({ context, http, signal, notify }: Cycle): Promise<void> {
-  for (let batch = selectBatch(context); batch.length > 0; batch = selectBatch(context)) {
+export async function pushQueue({
+  context,
+  http,
+  signal,
+  batchSize,
+  notify,
+}: Cycle): Promise<void> {
+  const selectNext = (): PendingChange[] => selectBatch(context, batchSize);
+  for (let batch = selectNext(); batch.length > 0; batch = selectNext()) {
     runTransaction(context, () => batch.forEach((change) => markChangeSent(context, change)));
     const { cursor } = getSyncState(context.database);
     const results = await pushChanges(http, { changes: batch.map(toPushChange), cursor }, signal);

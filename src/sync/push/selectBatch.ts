@@ -1,6 +1,6 @@
 import { sortParentsFirst } from '@/db/registry';
 import { formatRecordKey, type PendingChange } from '@/domain/changes';
-import { MAX_PUSH_BYTES, MAX_PUSH_CHANGE_COUNT } from '@/domain/limits';
+import { MAX_PUSH_BYTES } from '@/domain/limits';
 import type { RepositoryContext } from '@/repositories/context';
 import { listDependencies } from '@/repositories/replica/enqueue';
 import { groupByRecord, listChanges } from '@/repositories/replica/queue';
@@ -31,11 +31,11 @@ function listSendableChanges(context: RepositoryContext): PendingChange[] {
   return sortParentsFirst(sendable).reverse();
 }
 
-/** Returns the next changes to push, within the server's limits. */
-export function selectBatch(context: RepositoryContext): PendingChange[] {
+/** Returns the next changes to push, at most `batchSize` and within the server's byte limit. */
+export function selectBatch(context: RepositoryContext, batchSize: number): PendingChange[] {
   const batch: PendingChange[] = [];
   let byteCount = 0;
-  for (const change of listSendableChanges(context).slice(0, MAX_PUSH_CHANGE_COUNT)) {
+  for (const change of listSendableChanges(context).slice(0, batchSize)) {
     byteCount +=
       JSON.stringify(change.payload).length * MAX_BYTES_PER_CHARACTER + ENVELOPE_BYTES_PER_CHANGE;
     if (byteCount > MAX_PUSH_BYTES && batch.length > 0) break;
