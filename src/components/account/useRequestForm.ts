@@ -55,6 +55,7 @@ export function useRequestForm<Values extends FieldValues, Output>({
   return {
     control: form.control,
     getValues: form.getValues,
+    reset: () => form.reset(),
     isDirty: form.formState.isDirty,
     isSubmitting: isRunning,
     error: errorKey && t(errorKey),

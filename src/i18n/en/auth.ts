@@ -65,7 +65,8 @@ export const auth = {
     unexpected: 'That did not work. Try again in a moment.',
     invalidCredentials: 'The e-mail or password is not correct.',
     rateLimited: 'Too many attempts. Wait a few minutes and try again.',
-    invalidCode: 'This code has expired, was already used or was replaced. Ask for a new one.',
+    invalidCode:
+      'This code is wrong, expired or already used. Check the latest e-mail, or ask for a new one.',
     invalid: 'This entry was not accepted. Check it and try again.',
     wrongPassword: 'This is not your current password.',
     emailTaken: 'This address already has a Sekimap account.',

@@ -9,15 +9,21 @@ export const people = {
   viewOnly: 'View only. An admin adds partners and their people.',
   offlineTitle: 'Read-only while offline',
   offlineMessage: 'Changes to people take effect for everyone at once, so they need a connection.',
-  members: { title: 'Members', invite: 'Invite a member' },
+  members: {
+    title: 'Members',
+    admins: 'Admins',
+    surveyors: 'Surveyors',
+    invite: 'Invite a member',
+  },
   users: {
     title: 'People',
     you: '{{name}} (you)',
-    roleChanged: '{{name}} is now: {{role}}',
+    changeRoleTitle: { admin: 'Make {{name}} an admin?', surveyor: 'Make {{name}} a surveyor?' },
+    changingRole: 'Changing the role…',
     demoteSelfTitle: 'Give up your admin role?',
     demoteSelfMessage:
       'You will no longer manage members or partners. Only another admin can undo this.',
-    demoteSelf: 'Become a surveyor',
+    changeRole: 'Change role',
     removeFromCompany: 'Remove from company',
     removeTitle: 'Remove {{name}}?',
     removeMessage:

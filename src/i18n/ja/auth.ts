@@ -66,7 +66,7 @@ export const auth: Translation<typeof source> = {
     unexpected: '実行できませんでした。しばらくしてから、もう一度お試しください。',
     invalidCredentials: 'メールアドレスまたはパスワードが正しくありません。',
     rateLimited: '試行回数が上限に達しました。数分待ってから、もう一度お試しください。',
-    invalidCode: 'このコードは期限切れか、使用済みか、再発行されています。新しいコードが必要です。',
+    invalidCode: 'コードが正しくないか、期限切れまたは使用済みです。最新のメールをご確認ください。',
     invalid: 'この入力内容は登録できません。確認してください。',
     wrongPassword: '現在のパスワードが正しくありません。',
     emailTaken: 'このメールアドレスはすでにSekimapに登録されています。',

@@ -12,15 +12,19 @@ export const people: Translation<typeof source> = {
   viewOnly: '閲覧のみです。協力会社と担当者の登録は管理者が行います。',
   offlineTitle: 'オフライン中は閲覧のみです',
   offlineMessage: 'ユーザーの変更はすぐに全員へ反映されるため、通信が必要です。',
-  members: { title: 'メンバー', invite: 'メンバーを招待' },
+  members: { title: 'メンバー', admins: '管理者', surveyors: '調査者', invite: 'メンバーを招待' },
   users: {
-    title: 'ユーザー',
+    title: '担当者',
     you: '{{name}}（自分）',
-    roleChanged: '{{name}} さんを{{role}}に変更しました。',
+    changeRoleTitle: {
+      admin: '{{name}} さんを管理者にしますか？',
+      surveyor: '{{name}} さんを調査者にしますか？',
+    },
+    changingRole: '権限を変更しています…',
     demoteSelfTitle: '管理者権限を外しますか？',
     demoteSelfMessage:
       'メンバーと協力会社を管理できなくなります。元に戻せるのは、ほかの管理者だけです。',
-    demoteSelf: '調査者になる',
+    changeRole: '権限を変更',
     removeFromCompany: 'このユーザーを削除',
     removeTitle: '{{name}} さんを削除しますか？',
     removeMessage:

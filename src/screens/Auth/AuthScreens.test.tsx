@@ -91,7 +91,7 @@ describe('invitation', () => {
 
     await enterInvitationCode(`https://sekimap.example/invitation?language=en#${CODE}`);
 
-    expect(await screen.findByText(`Surveyor · ${preview.email}`)).toBeOnTheScreen();
+    expect(await screen.findByText('Inviter · Surveyor')).toBeOnTheScreen();
     expect(routes.listBodies('POST /auth/invitation/preview')).toEqual([{ code: NORMALIZED_CODE }]);
   });
 
@@ -109,6 +109,16 @@ describe('invitation', () => {
     await enterInvitationCode(CODE);
 
     expect(await screen.findByText(t('auth.error.invalidCode'))).toBeOnTheScreen();
+  });
+
+  test('asks before the typed name is lost', async () => {
+    await renderSignedOut(() => ({ status: 200, body: preview }));
+    await enterInvitationCode(CODE);
+    await fillField('Name', 'Test Invitee');
+
+    await press('Back');
+
+    expect(await screen.findByText(t('form.discardTitle'))).toBeOnTheScreen();
   });
 
   test('refuses a short password', async () => {

@@ -32,7 +32,7 @@ function InvitationSteps({ linkedCode, onClose }: { linkedCode?: string; onClose
   return (
     <AuthLayout title={t('auth.invitation.accountTitle')} onBack={onClose}>
       <SwitchAccountNotice />
-      <NewAccountForm invitation={invitation} onAccepted={onClose} />
+      <NewAccountForm invitation={invitation} />
     </AuthLayout>
   );
 }

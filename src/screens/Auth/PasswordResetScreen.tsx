@@ -24,6 +24,7 @@ function PasswordResetForm({ navigation, route }: ScreenProps<'PasswordReset'>) 
   const { t } = useTranslation();
   const http = usePublicHttp();
   const startSession = useSession((session) => session.startSession);
+  const currentUserId = useSession((session) => session.account?.context.user.id);
   const { code = '', email } = route.params ?? {};
   const { control, submit, isSubmitting, error } = useRequestForm({
     operation: 'auth.confirmPasswordReset',
@@ -31,8 +32,9 @@ function PasswordResetForm({ navigation, route }: ScreenProps<'PasswordReset'>) 
     defaultValues: { code, password: '' },
     async send(values) {
       const session = await confirmPasswordReset(http, values);
-      navigation.goBack();
       await startSession(session);
+      // A session of another user replaces the whole navigator.
+      if (session.user.id === currentUserId) navigation.goBack();
       toast.success(t('auth.passwordReset.changed'));
     },
   });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/shared/Screen';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
+import { isAdmin } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { listActiveUsers } from '@/repositories/people';
@@ -29,7 +30,11 @@ export function MembersScreen() {
     <Screen title={t('people.members.title')} subtitle={companyName}>
       <ScrollColumn>
         <ReadOnlyNotice />
-        <UserList users={members} />
+        <UserList title={t('people.members.admins')} users={members.filter(isAdmin)} />
+        <UserList
+          title={t('people.members.surveyors')}
+          users={members.filter((member) => !isAdmin(member))}
+        />
         <InvitationList {...invitations} />
       </ScrollColumn>
       <AdminFooter

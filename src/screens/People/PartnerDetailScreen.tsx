@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProjectStatusBadge } from '@/components/shared/Badge';
-import { EmptyState } from '@/components/shared/EmptyState';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';
@@ -54,14 +53,20 @@ export function PartnerDetailScreen({ navigation, route }: ScreenProps<'PartnerD
     >
       <ScrollColumn>
         <ReadOnlyNotice />
-        {users.length === 0 && invitations.invitations.length === 0 && (
-          <EmptyState
-            icon="users"
-            title={t('people.partners.noUsersTitle')}
-            message={t('people.partners.noUsersMessage')}
-          />
+        {users.length === 0 && (
+          <>
+            <SectionHeader title={t('people.users.title')} detail="0" />
+            <ListCard>
+              <ListRow
+                icon="users"
+                tone="neutral"
+                title={t('people.partners.noUsersTitle')}
+                subtitle={t('people.partners.noUsersMessage')}
+              />
+            </ListCard>
+          </>
         )}
-        <UserList users={users} />
+        <UserList title={t('people.users.title')} users={users} />
         <InvitationList {...invitations} />
         <SectionHeader title={t('people.partners.projects')} detail={`${projects.length}`} />
         <ListCard>

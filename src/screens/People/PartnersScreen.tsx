@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/shared/EmptyState';
+import { EmptyState, LoadingState } from '@/components/shared/EmptyState';
 import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import type { Company } from '@/domain/entities';
 import type { ScreenProps } from '@/navigation/stack';
+import { useSyncStatus } from '@/store/useSyncStatus';
 
 import { AdminFooter } from './components/AdminFooter';
 import { ListCard } from './components/ListCard';
@@ -17,6 +18,7 @@ import { usePartnerSummaries } from './hooks/usePartnerSummaries';
 export function PartnersScreen({ navigation }: ScreenProps<'Partners'>) {
   const { t } = useTranslation();
   const partners = usePartnerSummaries();
+  const isLoading = useSyncStatus((status) => status.isOnline && status.lastSyncedAt === null);
   const [isAdding, setIsAdding] = useState(false);
 
   function openPartner(company: Company): void {
@@ -27,13 +29,15 @@ export function PartnersScreen({ navigation }: ScreenProps<'Partners'>) {
     <Screen title={t('people.partners.title')} subtitle={t('people.partners.subtitle')}>
       <ScrollColumn>
         <ReadOnlyNotice />
-        {partners.length === 0 ? (
+        {partners.length === 0 && isLoading && <LoadingState />}
+        {partners.length === 0 && !isLoading && (
           <EmptyState
             icon="briefcase"
             title={t('people.partners.emptyTitle')}
             message={t('people.partners.emptyMessage')}
           />
-        ) : (
+        )}
+        {partners.length > 0 && (
           <ListCard>
             {partners.map(({ company, users, projects }) => (
               <ListRow

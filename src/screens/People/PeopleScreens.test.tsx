@@ -112,6 +112,22 @@ describe('members', () => {
     expect(screen.getByRole('button', { name: 'Invite a member' })).toBeDisabled();
   });
 
+  test('a promotion is sent only after it is confirmed', async () => {
+    const app = await renderWithRoutes({ seed: ({ company }) => company.addSurveyor() });
+    const { user } = app.seeded;
+    const route = `PUT /users/${user.id}/role`;
+    app.responses[route] = { status: 200, body: { ...user, role: 'admin' } };
+    await openFromMenu('Members');
+    fireEvent.press(await screen.findByText(user.displayName));
+    fireEvent.press(screen.getByRole('radio', { name: 'Admin' }));
+    await screen.findByText('Make Test Surveyor an admin?');
+    expect(app.listBodies(route)).toEqual([]);
+
+    await press('Change role');
+
+    expect(app.listBodies(route)).toEqual([{ role: 'admin' }]);
+  });
+
   test('the last admin cannot choose another role', async () => {
     await renderWithRoutes();
     await openFromMenu('Members');

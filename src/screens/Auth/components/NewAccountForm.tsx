@@ -12,39 +12,34 @@ import { useRequestForm } from '@/components/account/useRequestForm';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
 import { newAccountSchema } from '@/domain/accountSchemas';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSession } from '@/store/useSession';
 
 import { usePublicHttp } from '../hooks/usePublicHttp';
 import type { VerifiedInvitation } from './InvitationCodeForm';
 
-interface NewAccountFormProps {
-  invitation: VerifiedInvitation;
-  onAccepted(): void;
-}
-
-export function NewAccountForm({ invitation, onAccepted }: NewAccountFormProps) {
+export function NewAccountForm({ invitation }: { invitation: VerifiedInvitation }) {
   const { t } = useTranslation();
   const http = usePublicHttp();
   const startSession = useSession((session) => session.startSession);
-  const { control, submit, isSubmitting, error } = useRequestForm({
+  const { control, submit, isDirty, isSubmitting, error, reset } = useRequestForm({
     operation: 'auth.acceptInvitation',
     schema: newAccountSchema,
     defaultValues: { displayName: '', qualificationNo: '', password: '' },
     async send(values) {
-      const session = await acceptInvitation(http, { ...values, code: invitation.code });
-      onAccepted();
-      await startSession(session);
+      await startSession(await acceptInvitation(http, { ...values, code: invitation.code }));
       toast.success(t('auth.invitation.accepted'));
     },
   });
+  useLeaveGuard({ isDirty, hasChanges: () => isDirty, discardChanges: reset });
 
   return (
     <>
       <Notice
         tone="accent"
         icon="briefcase"
-        title={invitation.companyName}
-        message={`${t(`role.${invitation.role}`)} · ${invitation.email}`}
+        title={`${invitation.companyName} · ${t(`role.${invitation.role}`)}`}
+        message={invitation.email}
       />
       <DisplayNameField control={control} name="displayName" />
       <QualificationField control={control} name="qualificationNo" />

@@ -29,17 +29,19 @@ export function UserSheet({ user, isLastAdmin, onClose }: UserSheetProps) {
 
   const roleChange = useRequestAction('people.changeRole', async (role: MemberRole) => {
     if (role === user.role) return;
-    const isConfirmed =
-      !isCurrentUser ||
-      (await confirm({
-        title: t('people.users.demoteSelfTitle'),
-        message: t('people.users.demoteSelfMessage'),
-        confirmLabel: t('people.users.demoteSelf'),
-        isDestructive: true,
-      }));
+    const isConfirmed = await confirm({
+      title: isCurrentUser
+        ? t('people.users.demoteSelfTitle')
+        : t(`people.users.changeRoleTitle.${role}`, { name }),
+      message: t(
+        isCurrentUser ? 'people.users.demoteSelfMessage' : `people.roleDescription.${role}`,
+      ),
+      confirmLabel: t('people.users.changeRole'),
+      isDestructive: isCurrentUser,
+    });
     if (!isConfirmed) return;
     storeUser(context, await changeRole(api.http, user.id, role));
-    toast.success(t('people.users.roleChanged', { name, role: t(`role.${role}`) }));
+    toast.success(t('form.saved'));
   });
 
   const removal = useRequestAction('people.removeUser', async () => {
@@ -54,13 +56,18 @@ export function UserSheet({ user, isLastAdmin, onClose }: UserSheetProps) {
     toast.success(t('people.users.removed', { name }));
   });
 
+  function getRoleLockReason(): string | undefined {
+    if (isLastAdmin) return t('auth.error.lastAdmin');
+    return roleChange.isRunning ? t('people.users.changingRole') : undefined;
+  }
+
   return (
     <Sheet
       title={name}
       subtitle={user.email ?? undefined}
       onClose={onClose}
       footer={
-        // An admin who leaves is removed by another admin, so no unsent work is stranded by a slip.
+        // Removing oneself would strand the unsent work on this device.
         !isCurrentUser && (
           <Button
             variant="dangerLink"
@@ -78,7 +85,7 @@ export function UserSheet({ user, isLastAdmin, onClose }: UserSheetProps) {
       {user.role !== 'partner' && (
         <RoleField
           value={user.role}
-          disabledReason={isLastAdmin ? t('auth.error.lastAdmin') : undefined}
+          disabledReason={getRoleLockReason()}
           onChange={roleChange.run}
         />
       )}
