@@ -4,7 +4,9 @@ import { groupByRoom } from './rooms';
 export const ORDER_GAP = 2 ** 20;
 
 /** Returns `parts` by floor, then room, then `order`. */
-export function sortByPlanOrder(parts: readonly Part[]): Part[] {
+export function sortByPlanOrder<Item extends Pick<Part, 'order' | 'partNumber' | 'floor' | 'room'>>(
+  parts: readonly Item[],
+): Item[] {
   const sorted = [...parts].sort(
     (left, right) => left.order - right.order || left.partNumber - right.partNumber,
   );

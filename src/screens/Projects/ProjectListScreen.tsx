@@ -7,6 +7,7 @@ import { FilterChips } from '@/components/shared/Chip';
 import { NoResults } from '@/components/shared/EmptyState';
 import { FloatingButton, useFloatingButtonClearance } from '@/components/shared/FloatingButton';
 import { Screen } from '@/components/shared/Screen';
+import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { SearchField } from '@/components/shared/SearchField';
 import { PROJECT_STATUSES, type ProjectStatus } from '@/domain/entities';
 import { isCompanyMember } from '@/domain/permissions';
@@ -83,34 +84,35 @@ export function ProjectListScreen({ navigation }: ScreenProps<'ProjectList'>) {
           />
         </View>
       )}
-      <FlashList
-        data={shownProjects}
-        numColumns={isTablet ? Math.floor(width / MIN_CARD_WIDTH) : 1}
-        keyExtractor={(project) => project.id}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ ...styles.list, paddingBottom }}
-        renderItem={({ item }) => (
-          <View style={styles.cell}>
-            <ProjectCard
-              project={item}
-              pendingCount={pendingCounts.get(item.id) ?? 0}
-              conflictCount={conflictCounts.get(item.id) ?? 0}
-              onPress={() => navigation.navigate('ProjectDetail', { projectId: item.id })}
-            />
-          </View>
-        )}
-        ListEmptyComponent={
-          <View style={styles.cell}>
-            {isFiltered ? (
-              <NoResults onClear={clearFilters} />
-            ) : (
-              <NoProjects onCreate={createProject} />
-            )}
-          </View>
-        }
-      />
+      {shownProjects.length === 0 ? (
+        <ScrollColumn>
+          {isFiltered ? (
+            <NoResults onClear={clearFilters} />
+          ) : (
+            <NoProjects onCreate={createProject} />
+          )}
+        </ScrollColumn>
+      ) : (
+        <FlashList
+          data={shownProjects}
+          numColumns={isTablet ? Math.floor(width / MIN_CARD_WIDTH) : 1}
+          keyExtractor={(project) => project.id}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ ...styles.list, paddingBottom }}
+          renderItem={({ item }) => (
+            <View style={styles.cell}>
+              <ProjectCard
+                project={item}
+                pendingCount={pendingCounts.get(item.id) ?? 0}
+                conflictCount={conflictCounts.get(item.id) ?? 0}
+                onPress={() => navigation.navigate('ProjectDetail', { projectId: item.id })}
+              />
+            </View>
+          )}
+        />
+      )}
       {isCompanyMember(user) && (activeCount > 0 || isFiltered) && (
         <FloatingButton label={t('projects.new')} onPress={createProject} />
       )}
@@ -123,5 +125,5 @@ const CELL_PADDING = spacing.md / 2;
 const styles = StyleSheet.create({
   filters: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: 2 },
   list: { paddingHorizontal: spacing.lg - CELL_PADDING },
-  cell: { flex: 1, padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
 });

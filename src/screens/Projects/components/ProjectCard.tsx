@@ -32,7 +32,7 @@ export function ProjectCard({ project, pendingCount, conflictCount, onPress }: P
     project.id,
   ]);
   return (
-    <Touchable onPress={onPress} style={styles.fill}>
+    <Touchable onPress={onPress} style={styles.touchable}>
       <Card style={styles.card}>
         <View style={styles.summary}>
           <View style={styles.texts}>
@@ -94,7 +94,8 @@ function SyncBadge({ pendingCount, conflictCount }: SyncCounts) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  card: { flex: 1, justifyContent: 'space-between', gap: spacing.md },
+  touchable: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md },
   summary: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
   address: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
