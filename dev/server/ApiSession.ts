@@ -43,7 +43,10 @@ export class ApiSession {
   ) {}
 
   static async signIn(http: AxiosInstance, { email, password }: Credentials): Promise<ApiSession> {
-    const { data } = await http.post<{ accessToken: string; user: User }>('/auth/login', { email, password });
+    const { data } = await http.post<{ accessToken: string; user: User }>('/auth/login', {
+      email,
+      password,
+    });
     const session = new ApiSession(axios.create(http.defaults), data.user);
     session.http.defaults.headers.common.Authorization = `Bearer ${data.accessToken}`;
     return session;
@@ -62,7 +65,13 @@ export class ApiSession {
     entity: Entity,
     fieldsList: EditableFields<Entity>[],
   ): Promise<RecordByEntity[Entity][]> {
-    const changes = fieldsList.map((payload): Change => ({ entity, entityId: randomUUID(), op: 'create', payload, baseVersion: 0 }));
+    const changes = fieldsList.map((payload): Change => ({
+      entity,
+      entityId: randomUUID(),
+      op: 'create',
+      payload,
+      baseVersion: 0,
+    }));
     await this.push(changes);
     await this.pull();
     return changes.map(({ entityId }) => this.getPulledRecord(entity, entityId));
@@ -81,10 +90,15 @@ export class ApiSession {
 
   async deleteRecord(entity: EntityName, id: string, childIds?: string[]): Promise<void> {
     const { version } = await this.getRecord(entity, id);
-    await this.push([{ entity, entityId: id, op: 'delete', payload: { childIds }, baseVersion: version }]);
+    await this.push([
+      { entity, entityId: id, op: 'delete', payload: { childIds }, baseVersion: version },
+    ]);
   }
 
-  async getRecord<Entity extends EntityName>(entity: Entity, id: string): Promise<RecordByEntity[Entity]> {
+  async getRecord<Entity extends EntityName>(
+    entity: Entity,
+    id: string,
+  ): Promise<RecordByEntity[Entity]> {
     await this.pull();
     return this.getPulledRecord(entity, id);
   }
@@ -108,7 +122,9 @@ export class ApiSession {
   }
 
   async downloadFile(fileKey: string): Promise<Buffer> {
-    const { data } = await this.http.get<ArrayBuffer>(`/files/${fileKey}`, { responseType: 'arraybuffer' });
+    const { data } = await this.http.get<ArrayBuffer>(`/files/${fileKey}`, {
+      responseType: 'arraybuffer',
+    });
     return Buffer.from(data);
   }
 
@@ -119,12 +135,15 @@ export class ApiSession {
         changes: batch.map((change) => ({ id: randomUUID(), ...change })),
       });
       const refusal = data.results.find(({ status }) => status !== 'applied');
-      if (refusal) throw new Error(`A ${batch[0]?.entity} change was refused: ${JSON.stringify(refusal)}`);
+      if (refusal)
+        throw new Error(`A ${batch[0]?.entity} change was refused: ${JSON.stringify(refusal)}`);
     }
   }
 
   private async pull(): Promise<void> {
-    const { data } = await this.http.get<PullPage>('/sync/pull', { params: { since: this.cursor } });
+    const { data } = await this.http.get<PullPage>('/sync/pull', {
+      params: { since: this.cursor },
+    });
     for (const [entity, records] of Object.entries(data.records)) {
       for (const record of records) this.getRecordsById(entity).set(record.id, record);
     }
@@ -140,7 +159,10 @@ export class ApiSession {
     return recordsById;
   }
 
-  private getPulledRecord<Entity extends EntityName>(entity: Entity, id: string): RecordByEntity[Entity] {
+  private getPulledRecord<Entity extends EntityName>(
+    entity: Entity,
+    id: string,
+  ): RecordByEntity[Entity] {
     const record = this.getRecordsById(entity).get(id);
     if (!record) throw new Error(`The server has sent no ${entity} with id ${id}`);
     return record as RecordByEntity[Entity];

@@ -34,12 +34,18 @@ export class HttpProvisioner implements Provisioner {
   }
 
   async countUsers(): Promise<number> {
-    const { data } = await this.http.get<{ count: number }>('/provisioning/users/count', { headers: this.headers });
+    const { data } = await this.http.get<{ count: number }>('/provisioning/users/count', {
+      headers: this.headers,
+    });
     return data.count;
   }
 
   async createCompany(name: string, parentCompanyId?: string): Promise<string> {
-    const { data } = await this.http.post<{ id: string }>('/provisioning/companies', { name, parentCompanyId }, { headers: this.headers });
+    const { data } = await this.http.post<{ id: string }>(
+      '/provisioning/companies',
+      { name, parentCompanyId },
+      { headers: this.headers },
+    );
     return data.id;
   }
 

@@ -3,7 +3,13 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { type Environment, LOOPBACK_HOST, ROOT_DIRECTORY, startProcess, waitUntilListening } from '../processes';
+import {
+  type Environment,
+  LOOPBACK_HOST,
+  ROOT_DIRECTORY,
+  startProcess,
+  waitUntilListening,
+} from '../processes';
 
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const DEFAULT_DATABASE_URL = 'postgresql:///sekimap_dev';
@@ -26,7 +32,10 @@ export function getPythonPath(): string {
 }
 
 /** `create` does nothing if the database exists, and `drop` does nothing if it does not. */
-export async function runDatabaseCommand(command: 'create' | 'drop', databaseUrl: string): Promise<void> {
+export async function runDatabaseCommand(
+  command: 'create' | 'drop',
+  databaseUrl: string,
+): Promise<void> {
   const args = [path.join(__dirname, 'manage_database.py'), command];
   const env = { ...process.env, DATABASE_URL: databaseUrl };
   await promisify(execFile)(getPythonPath(), args, { env }).catch((error: { stderr: string }) => {
@@ -39,7 +48,16 @@ export async function startServerProcess(options: ServerOptions): Promise<ChildP
   const { port, host = LOOPBACK_HOST, workerCount, onOutputLine } = options;
   const application = 'development_app:create_development_app()';
   const args = workerCount
-    ? ['gunicorn', `--bind=${host}:${port}`, `--workers=${workerCount}`, `--threads=${GUNICORN_THREAD_COUNT}`, '--graceful-timeout=1', application]
+    ? [
+        'gunicorn',
+        `--bind=${host}:${port}`,
+        `--workers=${workerCount}`,
+        `--threads=${GUNICORN_THREAD_COUNT}`,
+        '--graceful-timeout=1',
+        // Node reuses an idle connection for 5 s, and gunicorn's default closes it after 2 s.
+        '--keep-alive=30',
+        application,
+      ]
     : ['flask', `--app=${application}`, 'run', `--host=${host}`, `--port=${port}`];
   const child = startProcess(getPythonPath(), ['-m', ...args], {
     directory: SERVER_DIRECTORY,

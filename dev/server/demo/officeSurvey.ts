@@ -16,7 +16,13 @@ const UNPLOTTED_PART_NUMBERS = [4, 47, 48];
 const PHOTOGRAPHED_PART_NUMBERS = [1, 1, 2, 3, 5, 6, 7, 14];
 const IMPACT_PART_NUMBERS = [1, 5, 8, 20, 23];
 /** Marker positions inside a room, clear of its name and door. */
-const MARKER_POSITIONS: Point[] = [[0.27, 0.2], [0.75, 0.22], [0.72, 0.8], [0.3, 0.72], [0.5, 0.85]];
+const MARKER_POSITIONS: Point[] = [
+  [0.27, 0.2],
+  [0.75, 0.22],
+  [0.72, 0.8],
+  [0.3, 0.72],
+  [0.5, 0.85],
+];
 
 function findRoomBounds(part: Part): RoomBounds {
   const room = OFFICE_ROOMS.find(({ floor, room }) => floor === part.floor && room === part.room);
@@ -40,7 +46,12 @@ function buildImpactArea(part: Part, drawingId: string): EditableFields<'shape'>
     drawingId,
     partId: part.id,
     kind: 'impact',
-    points: [[left, top], [right, top], [right, bottom], [left, bottom]],
+    points: [
+      [left, top],
+      [right, top],
+      [right, bottom],
+      [left, bottom],
+    ],
     text: null,
     level,
     stroke: color,
@@ -65,7 +76,12 @@ async function seedMaps(api: ApiSession, parts: Part[], drawings: Drawing[]): Pr
   }
 }
 
-async function seedPhotos(api: ApiSession, project: Project, parts: Part[], date: Date): Promise<void> {
+async function seedPhotos(
+  api: ApiSession,
+  project: Project,
+  parts: Part[],
+  date: Date,
+): Promise<void> {
   const photographedParts = PHOTOGRAPHED_PART_NUMBERS.flatMap((number) => parts[number - 1] ?? []);
   await Promise.all(
     photographedParts.map((part) =>

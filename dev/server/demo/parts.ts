@@ -18,13 +18,28 @@ export interface DemoRoom {
 export const FLOOR_TILE: DemoPart = { location: 'floor', materialCategory: 'vinylFloorTile' };
 export const BOARD_WALL: DemoPart = { location: 'wall', materialCategory: 'gypsumBoard' };
 export const COATED_WALL: DemoPart = { location: 'wall', materialCategory: 'finishCoat' };
-export const ACOUSTIC_CEILING: DemoPart = { location: 'ceiling', materialCategory: 'rockWoolCeilingBoard' };
-export const SILICATE_CEILING: DemoPart = { location: 'ceiling', materialCategory: 'calciumSilicateBoard' };
-export const SPRAYED_CEILING: DemoPart = { location: 'ceiling', materialCategory: 'sprayedCoating' };
+export const ACOUSTIC_CEILING: DemoPart = {
+  location: 'ceiling',
+  materialCategory: 'rockWoolCeilingBoard',
+};
+export const SILICATE_CEILING: DemoPart = {
+  location: 'ceiling',
+  materialCategory: 'calciumSilicateBoard',
+};
+export const SPRAYED_CEILING: DemoPart = {
+  location: 'ceiling',
+  materialCategory: 'sprayedCoating',
+};
 export const PIPE_INSULATION: DemoPart = { location: 'pipe', materialCategory: 'insulation' };
-export const BEAM_CLADDING: DemoPart = { location: 'beamOrColumn', materialCategory: 'fireproofCladding' };
+export const BEAM_CLADDING: DemoPart = {
+  location: 'beamOrColumn',
+  materialCategory: 'fireproofCladding',
+};
 export const SLATE_ROOF: DemoPart = { location: 'roof', materialCategory: 'corrugatedSlate' };
-export const SIDING_WALL: DemoPart = { location: 'exteriorWall', materialCategory: 'ceramicSiding' };
+export const SIDING_WALL: DemoPart = {
+  location: 'exteriorWall',
+  materialCategory: 'ceramicSiding',
+};
 
 export function markSampled(part: DemoPart): DemoPart {
   return { ...part, plannedAction: 'sample', sampleCount: 3 };

@@ -50,11 +50,19 @@ function drawPipe(context: SKRSContext2D, points: [number, number][], shades: st
 function drawMaterial(context: SKRSContext2D, part: Part): void {
   if (part.materialCategory === 'sprayedCoating') {
     drawSurface(context, '#B3AD9C', 10);
-    const beam: [number, number][] = [[-100, 400], [WIDTH + 100, 90]];
+    const beam: [number, number][] = [
+      [-100, 400],
+      [WIDTH + 100, 90],
+    ];
     drawPipe(context, beam, ['#5E6876', '#7A8594', '#9AA5B3']);
   } else if (part.location === 'pipe') {
     drawSurface(context, '#8B8E91', 3);
-    const elbow: [number, number][] = [[-100, 260], [380, 260], [470, 350], [470, HEIGHT + 100]];
+    const elbow: [number, number][] = [
+      [-100, 260],
+      [380, 260],
+      [470, 350],
+      [470, HEIGHT + 100],
+    ];
     drawPipe(context, elbow, ['#B8B2A0', '#D2CCBA', '#E2DDCD', '#EFEBDF']);
   } else if (part.location === 'floor') {
     drawSurface(context, '#8FA391', 5);

@@ -18,7 +18,8 @@ export interface DemoData extends Record<DemoAccountKey, Account> {
   drawings: Drawing[];
 }
 
-const SAMPLING_LOG = 'Sample ID,Room,Material\r\nS-003,1F Boiler room,Finish coat\r\nS-004,1F Kitchen,Vinyl floor tile\r\n';
+const SAMPLING_LOG =
+  'Sample ID,Room,Material\r\nS-003,1F Boiler room,Finish coat\r\nS-004,1F Kitchen,Vinyl floor tile\r\n';
 
 async function seedProject(
   api: ApiSession,
@@ -46,7 +47,12 @@ async function seedProject(
 async function seedExchangedFile(api: ApiSession, projectId: string): Promise<void> {
   const file = { name: 'Sampling log.csv', mime: 'text/csv', bytes: Buffer.from(SAMPLING_LOG) };
   const fileKey = await api.uploadFile(projectId, file);
-  await api.createRecord('reportFile', { projectId, kind: 'exchange', fileKey, fileName: file.name });
+  await api.createRecord('reportFile', {
+    projectId,
+    kind: 'exchange',
+    fileKey,
+    fileName: file.name,
+  });
 }
 
 /** Creates the demo accounts, and their projects through the same API that the app calls. */
@@ -58,10 +64,32 @@ export async function seedDemoData(
   const partnerCompanyId = await provisioner.createCompany('Demo Partner Company', companyId);
   const emptyCompanyId = await provisioner.createCompany('Demo Empty Company');
   const [admin, surveyor, partner, emptyCompanyAdmin] = await Promise.all([
-    provisioner.createAccount({ ...getCredentials('admin'), companyId, role: 'admin', displayName: 'Demo Admin', qualificationNo: 'DEMO-0001' }),
-    provisioner.createAccount({ ...getCredentials('surveyor'), companyId, role: 'surveyor', displayName: 'Demo Surveyor', qualificationNo: 'DEMO-0002' }),
-    provisioner.createAccount({ ...getCredentials('partner'), companyId: partnerCompanyId, role: 'partner', displayName: 'Demo Partner' }),
-    provisioner.createAccount({ ...getCredentials('emptyCompanyAdmin'), companyId: emptyCompanyId, role: 'admin', displayName: 'Demo New Admin' }),
+    provisioner.createAccount({
+      ...getCredentials('admin'),
+      companyId,
+      role: 'admin',
+      displayName: 'Demo Admin',
+      qualificationNo: 'DEMO-0001',
+    }),
+    provisioner.createAccount({
+      ...getCredentials('surveyor'),
+      companyId,
+      role: 'surveyor',
+      displayName: 'Demo Surveyor',
+      qualificationNo: 'DEMO-0002',
+    }),
+    provisioner.createAccount({
+      ...getCredentials('partner'),
+      companyId: partnerCompanyId,
+      role: 'partner',
+      displayName: 'Demo Partner',
+    }),
+    provisioner.createAccount({
+      ...getCredentials('emptyCompanyAdmin'),
+      companyId: emptyCompanyId,
+      role: 'admin',
+      displayName: 'Demo New Admin',
+    }),
   ]);
 
   for (const demoProject of OTHER_PROJECTS) await seedProject(surveyor.api, demoProject, []);
