@@ -16,14 +16,27 @@ const FACES = [
   { weight: '700', interUrl: Inter_700Bold, japaneseSource: JAPANESE_BOLD },
 ];
 
-/** Registers the fonts that a native build embeds, and the system's Japanese font beside them. */
+async function buildFontRules({
+  weight,
+  interUrl,
+  japaneseSource,
+}: (typeof FACES)[number]): Promise<string> {
+  // A blob URL also loads offline.
+  const response = await fetch(String(interUrl));
+  const blobUrl = URL.createObjectURL(await response.blob());
+  const descriptors = `font-family: ${fontFamily}; font-weight: ${weight}`;
+  return `
+    @font-face { ${descriptors}; src: url("${blobUrl}") }
+    @font-face { ${descriptors}; src: ${japaneseSource}; unicode-range: ${JAPANESE_UNICODE_RANGE} }`;
+}
+
+/**
+ * Registers the fonts that a native build embeds, and the system's Japanese font beside them. They
+ * are CSS rules because view-shot captures a clone of the document, which lacks `FontFace` objects.
+ */
 export async function loadFonts(): Promise<void> {
-  await Promise.all(
-    FACES.map(async ({ weight, interUrl, japaneseSource }) => {
-      document.fonts.add(await new FontFace(fontFamily, `url("${interUrl}")`, { weight }).load());
-      document.fonts.add(
-        new FontFace(fontFamily, japaneseSource, { weight, unicodeRange: JAPANESE_UNICODE_RANGE }),
-      );
-    }),
-  );
+  const style = document.createElement('style');
+  style.textContent = (await Promise.all(FACES.map(buildFontRules))).join('');
+  document.head.append(style);
+  await Promise.all(FACES.map(({ weight }) => document.fonts.load(`${weight} 1em ${fontFamily}`)));
 }

@@ -1,45 +1,61 @@
 import { PDFDocument } from 'pdf-lib/dist/pdf-lib.min.js';
-import { captureRef } from 'react-native-view-shot';
 
 import type { FileStore } from '@/platform/files';
 import type { Printer } from '@/platform/media';
 
-const CSS_PIXELS_PER_POINT = 96 / 72;
+const PIXELS_PER_POINT = 2;
+const JPEG_QUALITY = 0.92;
 
-async function captureHtml(html: string, width: number, height: number): Promise<string> {
+/** Lays out `html` in a hidden frame, and returns it as XHTML with its height. */
+async function layOutHtml(
+  html: string,
+  width: number,
+  height: number,
+): Promise<{ xhtml: string; contentHeight: number }> {
   const frame = document.createElement('iframe');
   frame.sandbox.add('allow-same-origin');
   frame.style.cssText = `position:fixed;left:100vw;border:0;width:${width}px;height:${height}px`;
   frame.srcdoc = html;
-  try {
-    await new Promise((resolve) => {
-      frame.onload = resolve;
-      document.body.append(frame);
-    });
-    const root = frame.contentDocument?.documentElement;
-    return await captureRef({ current: root }, { format: 'jpg', result: 'data-uri' });
-  } finally {
-    frame.remove();
-  }
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  const root = frame.contentDocument?.documentElement;
+  if (!root) throw new Error('The print frame has no document');
+  const layout = {
+    xhtml: new XMLSerializer().serializeToString(root),
+    contentHeight: root.scrollHeight,
+  };
+  frame.remove();
+  return layout;
 }
 
-/** A page cannot print to a file, so this printer embeds an image of the HTML in a PDF. */
+/** Returns the data URI of a JPEG. The browser itself renders the XHTML, inside an SVG image. */
+async function renderXhtml(xhtml: string, width: number, height: number): Promise<string> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" style="background:white">
+    <foreignObject width="100%" height="100%">${xhtml}</foreignObject></svg>`;
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
+  await image.decode();
+  const canvas = document.createElement('canvas');
+  canvas.width = width * PIXELS_PER_POINT;
+  canvas.height = height * PIXELS_PER_POINT;
+  canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
+  return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
+}
+
+/** A page cannot print to a file, so this printer cuts an image of the HTML into PDF pages. */
 export function createPrinter(files: FileStore): Printer {
   return {
-    async printToPdf({ html, pageWidth, pageHeight, path }) {
+    async printToPdf({ html, pageWidth: width, pageHeight, path }) {
+      const { xhtml, contentHeight } = await layOutHtml(html, width, pageHeight);
+      const pageCount = Math.ceil(contentHeight / pageHeight);
+      const height = pageCount * pageHeight;
       const pdf = await PDFDocument.create();
-      const image = await pdf.embedJpg(
-        await captureHtml(
-          html,
-          pageWidth * CSS_PIXELS_PER_POINT,
-          pageHeight * CSS_PIXELS_PER_POINT,
-        ),
-      );
-      const { width, height } = image.scaleToFit(pageWidth, Infinity);
-      const pageCount = Math.max(1, Math.round(height / pageHeight));
+      const image = await pdf.embedJpg(await renderXhtml(xhtml, width, height));
       for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
         const y = pageNumber * pageHeight - height;
-        pdf.addPage([pageWidth, pageHeight]).drawImage(image, { x: 0, y, width, height });
+        pdf.addPage([width, pageHeight]).drawImage(image, { x: 0, y, width, height });
       }
       await files.writeBytes(path, await pdf.save());
     },
