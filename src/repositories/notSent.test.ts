@@ -18,6 +18,15 @@ test('a forbidden delete brings the record back and is listed', async () => {
   expect(device.notices).toEqual([{ type: 'refused', count: 1 }]);
 });
 
+test('a forbidden delete does not take an earlier edit with it', async () => {
+  const { device, office, part } = await createSyncFixture('partner');
+  deleteRecord(device.context, 'part', device.edit('part', part.id, { notes: 'kept' }));
+
+  await device.sync();
+
+  expect(await office.getRecord('part', part.id)).toMatchObject({ notes: 'kept' });
+});
+
 test('an invalid update is listed with its field and blocks no other change', async () => {
   const { device, office, part, otherPart } = await createSyncFixture();
   device.edit('part', part.id, { judgement: 'present' });

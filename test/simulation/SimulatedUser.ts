@@ -167,7 +167,15 @@ export class SimulatedUser {
     const { context, database } = this.device;
     const entry = selectItem(listNotSentEntries(database), index);
     if (!entry || !canResend(database, entry)) return;
+    if (entry.op === 'delete') {
+      this.scenario.ledger.addDeletion(this.deviceIndex, { id: entry.entityId });
+    }
     resendEntry(context, entry);
+    // Resending writes the shown values again, also over this user's later ones.
+    for (const field of TRACKED_FIELDS[entry.entity] ?? []) {
+      if (entry.payload[field])
+        this.track(entry.entity, { ...entry.payload, id: entry.entityId }, field);
+    }
   }
 
   private togglePartner(): void {

@@ -76,16 +76,16 @@ function followOwnWrites(
   return edit;
 }
 
-/** Archiving or restoring a project must not swallow the edits of its header. */
+/** A delete can be refused, and archiving keeps the project, so neither replaces an update. */
 function isMergeable(change: PendingChange, edit: Edit): boolean {
   if (change.op === 'restore') return false;
-  return change.entity !== 'project' || (edit.op === 'update' && change.op !== 'delete');
+  if (change.entity === 'project') return edit.op === 'update' && change.op !== 'delete';
+  return edit.op !== 'delete' || change.op === 'create';
 }
 
 function mergeEdits(first: Edit, second: Edit): Edit {
   // The older version decides, so that an edit from a stale form still meets its conflict.
   const baseVersion = Math.min(first.baseVersion, second.baseVersion);
-  if (second.op === 'delete') return { ...second, baseVersion };
   if (first.op === 'delete') return { op: 'update', payload: second.payload, baseVersion };
   return { op: first.op, payload: { ...first.payload, ...second.payload }, baseVersion };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
@@ -14,14 +14,19 @@ export function useNoticeToasts(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync, status } = useAccountRuntime();
+  const [lastingToastIds] = useState(() => new Set<string | number>());
+
+  // These toasts name the account's projects and lead to its screens, so they end with it.
+  useEffect(() => () => lastingToastIds.forEach((id) => toast.dismiss(id)), [lastingToastIds]);
 
   function showWarning(title: string, options: { hasNotSent: boolean; id?: string }): void {
-    toast.warning(title, {
+    const toastId = toast.warning(title, {
       id: options.id,
       duration: WARNING_DURATION_MS,
       description: options.hasNotSent ? t('sync.notice.keptInNotSent') : undefined,
       action: { label: t('action.show'), onClick: () => navigation.navigate('Sync') },
     });
+    lastingToastIds.add(toastId);
   }
 
   function showRenumbering(numbers: { previous: number; current: number }[]): void {
@@ -31,11 +36,12 @@ export function useNoticeToasts(): void {
         ? t('sync.notice.renumbered', { ...numbers[0] })
         : t('sync.notice.renumberedMany', { count: numbers.length, first });
     // The number may already be written on a sample bag, so the toast waits to be dismissed.
-    toast.info(title, {
+    const toastId = toast.info(title, {
       description: t('sync.notice.renumberedReason'),
       duration: Infinity,
       closeButton: true,
     });
+    lastingToastIds.add(toastId);
   }
 
   function showOutcome(outcome: SyncOutcome): void {
