@@ -1,3 +1,5 @@
+import type { WorkbookView } from 'exceljs';
+
 import { getTranslator } from '@/i18n/i18n';
 
 import { toSafeFileName } from './files/exportFile';
@@ -39,6 +41,17 @@ const SHEET_BUILDERS: Record<SpreadsheetKind, ((context: ReportContext) => void)
   analysisRequest: [addAnalysisRequestSheet],
 };
 
+/** The window size is in twentieths of a point. */
+const WORKBOOK_VIEW: WorkbookView = {
+  x: 0,
+  y: 0,
+  width: 24_000,
+  height: 14_000,
+  firstSheet: 0,
+  activeTab: 0,
+  visibility: 'visible',
+};
+
 export type ReportInput = Omit<ReportContext, 'workbook' | 't'>;
 
 /** Returns the bytes of the .xlsx file for `input.model.kind`. */
@@ -46,6 +59,8 @@ export function buildReport(input: ReportInput): Promise<Uint8Array> {
   const workbook = createWorkbook();
   workbook.creator = toCellText(input.author.displayName);
   workbook.lastModifiedBy = workbook.creator;
+  // Each sheet's view refers to this one.
+  workbook.views = [WORKBOOK_VIEW];
   const context = { ...input, workbook, t: getTranslator(input.language) };
   for (const addSheets of SHEET_BUILDERS[input.model.kind]) addSheets(context);
   return writeWorkbook(workbook);

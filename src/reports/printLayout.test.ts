@@ -172,3 +172,14 @@ describe('page breaks', () => {
     ]);
   });
 });
+
+test('a room longer than a page repeats its name', async () => {
+  const survey = buildLargeSurvey({ partCount: 1, mapCount: 1, photoCount: 6 });
+
+  const workbook = await buildTestReport(survey, {
+    kind: 'prelimAlt',
+    images: assignImage(survey, LANDSCAPE),
+  });
+
+  expect(listRows(getSheet(workbook, 'Rooms 1F'))).toContainEqual(['1F Room 1 (continued)']);
+});

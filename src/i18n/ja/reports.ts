@@ -135,7 +135,7 @@ export const reports: Translation<typeof source> = {
     takenOn: '撮影日',
     continued: '{{room}}（続き）',
     missingDrawing: '図面未取得（本書の作成時に取得できませんでした）',
-    missingPhoto: '写真未取得（本書の作成時に取得できませんでした）',
+    missingPhoto: '写真未取得\n（作成時に取得できませんでした）',
     requester: '依頼者',
     requestedOn: '依頼日',
     requestedSamples: '検体数',

@@ -91,7 +91,7 @@ export class SheetWriter {
   }
 
   addSpace(height: number): void {
-    this.writeRow({ cells: [], height });
+    this.writeRow({ cells: [], height: roundToPixel(height) });
   }
 
   /** Prints the rows from `firstRowIndex` to the current one at the top of each later page. */
@@ -190,17 +190,21 @@ export class SheetWriter {
         const row = (rows[rowIndex] ??= createRow(0));
         row.height = Math.max(row.height, rowLines.length * lineHeight + CELL_PADDING);
         if (typeof value !== 'string') row.cells[cellIndex] = cell;
-        else row.cells[cellIndex] = { ...cell, value: toCellText(rowLines.join('')) || null };
+        else
+          row.cells[cellIndex] = {
+            ...cell,
+            value: toCellText(rowLines.join('').trimEnd()) || null,
+          };
       }
     });
     return rows.map((row) => ({ ...row, height: roundToPixel(row.height) }));
   }
 
   private writeRow({ cells, height }: RowLayout): void {
-    const rowNumber = this.rowHeights.push(roundToPixel(height));
+    const rowNumber = this.rowHeights.push(height);
     const row = this.sheet.getRow(rowNumber);
-    row.height = roundToPixel(height);
-    this.usedHeight += row.height;
+    row.height = height;
+    this.usedHeight += height;
     let columnNumber = 1;
     for (const { value, style, columnSpan = 1 } of cells) {
       const cell = row.getCell(columnNumber);

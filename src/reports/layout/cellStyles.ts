@@ -40,7 +40,7 @@ export const CELL_STYLES = {
   centerStrong: { ...text, align: 'center', isBold: true },
   centerMuted: { ...text, align: 'center', color: colors.textSecondary },
   right: { ...text, align: 'right' },
-  quantity: { ...text, align: 'right', numberFormat: '#,##0.0##' },
+  quantity: { ...text, align: 'right', numberFormat: '#,##0.0##_W;;"–"_W' },
   legend: { ...text, size: 8 },
   legendCenter: { ...text, size: 8, align: 'center' },
   blank: { size: 9 },
@@ -78,9 +78,9 @@ export function getFontName(language: Language): string {
   return FONT_NAMES[language];
 }
 
-/** Text that starts or ends at a rule is set off from it. */
-export function isIndented({ borders, align }: CellStyle): boolean {
-  return borders !== undefined && align !== 'center';
+/** Text that starts or ends at a rule is set off from it. A number format does that with `_W`. */
+export function isIndented({ borders, align, numberFormat }: CellStyle): boolean {
+  return borders !== undefined && align !== 'center' && numberFormat === undefined;
 }
 
 function toExcelColor(color: string): { argb: string } {

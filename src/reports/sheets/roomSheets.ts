@@ -10,7 +10,7 @@ import { addHeaderRow, createCells, listWidths, type Column } from '../layout/ta
 import { createPartColumns, formatFinding } from './partColumns';
 import { createSheet, joinLines, type ReportContext } from './reportContext';
 
-const PHOTO_WIDTH = 184;
+const PHOTO_WIDTH = 174;
 const PHOTO_HEIGHT = 132;
 const ROOM_HEADING_HEIGHT = 26;
 
@@ -38,11 +38,11 @@ function createColumns(context: ReportContext): Column<Part>[] {
     columns.partNumber,
     {
       header: t('reports.sheet.part'),
-      width: 104 + extraWidth,
+      width: 100 + extraWidth,
       getValue: (part) =>
         joinLines(formatLocation(t, part.location), columns.material.getValue(part)?.toString()),
     },
-    { ...columns.judgement, width: 72, getValue: (part) => formatFinding(t, part, '\n') },
+    { ...columns.judgement, width: 86, getValue: (part) => formatFinding(t, part, '\n') },
     { header: t('reports.sheet.details'), width: 122 + extraWidth, getValue: formatDetails },
   ];
 }

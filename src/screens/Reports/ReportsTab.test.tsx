@@ -170,6 +170,15 @@ test('low storage is confirmed before images are downloaded', async () => {
   expect(await screen.findByText(t('reports.options.lowStorageMessage'))).toBeOnTheScreen();
 });
 
+test('a map that cannot be drawn becomes a gap', async () => {
+  const { services } = await openReportsTab(seedSurvey());
+  jest.spyOn(services.images, 'captureView').mockRejectedValue(new Error('Out of memory'));
+
+  await createReport();
+
+  expect(await screen.findByText('1 image is missing')).toBeOnTheScreen();
+});
+
 test('a report that cannot be written says so', async () => {
   const { services } = await openReportsTab(seedParts({}));
   jest.spyOn(services.files, 'writeBytes').mockRejectedValue(new Error('No space left on device'));

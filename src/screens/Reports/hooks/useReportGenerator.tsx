@@ -65,7 +65,12 @@ export function useReportGenerator(): ReportGenerator {
     return {
       async renderMap(drawing) {
         const path = await fetchPath(drawing.rasterFileKey);
-        return path ? renderMapImage(drawing, await files.getUri(path)) : undefined;
+        if (!path) return undefined;
+        // One drawing that cannot be decoded becomes a marked gap, and the report is still made.
+        return renderMapImage(drawing, await files.getUri(path)).catch((error: unknown) => {
+          reporter.recordError(error, 'report.map');
+          return undefined;
+        });
       },
       async readFile(fileKey) {
         const path = await fetchPath(fileKey);
