@@ -34,7 +34,6 @@ test(
       numRuns: HISTORY_COUNT,
       seed: SEED,
       includeErrorInReport: true,
-      endOnFailure: !!process.env.NOSHRINK,
     });
   },
   HISTORY_COUNT * TIMEOUT_PER_HISTORY_MS + SHRINK_TIMEOUT_MS,
