@@ -7,27 +7,21 @@ import { FLOOR_PLANS_PATH } from '../dev/server/demo/drawings';
 import { getFixturePath } from '../test/fixturePaths';
 import { seedMap } from '../test/seedMap';
 import { seedProject } from '../test/seedProject';
-import { Canvas, type Color } from './support/Canvas';
-import type { Device } from './support/Device';
+import { Canvas } from './support/Canvas';
+import { importDrawings, type Rgb } from './support/media';
 import { expect, test } from './support/test';
 
 const RED_DOT: Point = [0.25, 0.75];
-const WHITE: Color = [255, 255, 255];
+const WHITE: Rgb = [255, 255, 255];
 /** #DC2626 at 28% over white. */
-const LEVEL_1_FILL: Color = [245, 194, 194];
+const LEVEL_1_FILL: Rgb = [245, 194, 194];
 const COLOR_TOLERANCE = 6;
 
-function expectColor(actual: Color, expected: Color): void {
+function expectColor(actual: Rgb, expected: Rgb): void {
   const differences = actual.map((channel, index) => Math.abs(channel - expected[index]!));
   expect(Math.max(...differences), `Expected ${expected}, received ${actual}`).toBeLessThan(
     COLOR_TOLERANCE,
   );
-}
-
-async function importPdf(device: Device, path: string, pageCount: number): Promise<void> {
-  await device.pickFiles(() => device.getButton('Import drawings').click(), [path]);
-  await device.getButton(`Import ${pageCount} drawings`).click({ timeout: 60_000 });
-  await expect(device.getText(`${pageCount} drawings imported`)).toBeVisible({ timeout: 90_000 });
 }
 
 async function getMarkerPosition(canvas: Canvas, partNumber: number): Promise<Point> {
@@ -37,6 +31,7 @@ async function getMarkerPosition(canvas: Canvas, partNumber: number): Promise<Po
 }
 
 test('acceptance 5: after one of four parts is plotted, the legend and the warning show 3 unplotted', async ({
+  t,
   page,
   device,
   company,
@@ -44,7 +39,7 @@ test('acceptance 5: after one of four parts is plotted, the legend and the warni
   const { project } = await seedProject(company.admin.api, { parts: [{}, {}, {}, {}] });
   await device.signIn(company.admin);
   await device.openProject(project.name, 'Drawings');
-  await importPdf(device, FLOOR_PLANS_PATH, 3);
+  await importDrawings(device, t, [FLOOR_PLANS_PATH], 3);
 
   await device.openTab('Map');
   await device.getButton('Plot 4 parts').click();
@@ -86,11 +81,11 @@ test(
     await canvas.drag(
       [
         [0.4, 0.86],
-        [0.25, 0.86],
+        [0.15, 0.86],
       ],
       [
         [0.6, 0.86],
-        [0.75, 0.86],
+        [0.85, 0.86],
       ],
     );
 
@@ -113,6 +108,7 @@ test(
 );
 
 test('a marker on the red dot of each mixed page stores (0.25, 0.75) and shows there on a tablet', async ({
+  t,
   page,
   device,
   company,
@@ -125,7 +121,7 @@ test('a marker on the red dot of each mixed page stores (0.25, 0.75) and shows t
   const canvas = new Canvas(page);
   await device.signIn(company.admin);
   await device.openProject(project.name, 'Drawings');
-  await importPdf(device, getFixturePath('mixed-pages.pdf'), 4);
+  await importDrawings(device, t, [getFixturePath('mixed-pages.pdf')], 4);
   await device.openTab('Map');
   await device.getButton('Plot 4 parts').click();
 

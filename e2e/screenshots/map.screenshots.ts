@@ -1,18 +1,13 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
-
 import { ROOT_DIRECTORY } from '../../dev/processes';
 import { seedDrawings } from '../../dev/server/demo/drawings';
 import { buildFields } from '../../test/factories';
 import { seedProject } from '../../test/seedProject';
 import { Canvas } from '../support/Canvas';
+import { getChoice } from '../support/survey';
 import { expect, test } from '../support/test';
-
-async function choose(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
-}
 
 test('map tab and plot screen', async ({ page, device, demo, t, capture }) => {
   const canvas = new Canvas(page);
@@ -53,15 +48,15 @@ test('map editor', async ({ page, device, demo, t, capture }) => {
   await canvas.getFrame();
   await capture('map-editor');
 
-  await choose(page, t('map.editor.tool.arrow'));
-  await choose(page, t('map.editor.color.blue'));
+  await getChoice(device, t('map.editor.tool.arrow')).click();
+  await getChoice(device, t('map.editor.color.blue')).click();
   await canvas.drag([
     [0.3, 0.85],
     [0.45, 0.7],
   ]);
   await capture('map-editor-arrow');
 
-  await choose(page, t('map.editor.tool.text'));
+  await getChoice(device, t('map.editor.tool.text')).click();
   await canvas.tap([0.25, 0.88]);
   await page
     .getByLabel(t('map.editor.textField'), { exact: true })
@@ -70,14 +65,14 @@ test('map editor', async ({ page, device, demo, t, capture }) => {
   await device.getButton(t('action.done')).click();
   await capture('map-editor-text');
 
-  await choose(page, t('map.editor.tool.polygon'));
+  await getChoice(device, t('map.editor.tool.polygon')).click();
   await canvas.tap([0.55, 0.55]);
   await canvas.tap([0.7, 0.55]);
   await canvas.tap([0.7, 0.75]);
   await capture('map-editor-outline');
   await device.getButton(t('map.editor.finish')).click();
 
-  await choose(page, t('map.editor.tool.impact'));
+  await getChoice(device, t('map.editor.tool.impact')).click();
   await canvas.drag([
     [0.12, 0.52],
     [0.36, 0.72],
@@ -88,6 +83,11 @@ test('map editor', async ({ page, device, demo, t, capture }) => {
   await device.getButton(t('action.close')).click();
   await device.getButton(t('action.back')).click();
   await capture('map-editor-leave');
+
+  await device.launch();
+  await device.openProject(demo.project.name, t('projectTab.Map'));
+  await canvas.getFrame();
+  await capture('map-draft');
 });
 
 test('map states', async ({ page, device, company, t, capture }) => {

@@ -1,30 +1,14 @@
-import { createCanvas, loadImage, type SKRSContext2D } from '@napi-rs/canvas';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Point } from '@/domain/entities';
 import { getBounds } from '@/domain/geometry';
 import { toScreenPoint, type Frame } from '@/domain/viewport';
 
+import { decodeImage, type Rgb } from './media';
+
 /** Longer than the time within which a second tap makes a double tap. */
 const DOUBLE_TAP_TIMEOUT_MS = 350;
 const MOVE_STEP_COUNT = 8;
-
-export type Color = [red: number, green: number, blue: number];
-
-async function decodeImage(bytes: Buffer): Promise<SKRSContext2D> {
-  const image = await loadImage(bytes);
-  const context = createCanvas(image.width, image.height).getContext('2d');
-  context.drawImage(image, 0, 0);
-  return context;
-}
-
-/** Returns the colour of a PNG or JPEG at a position given as fractions of its size. */
-export async function readPixel(bytes: Buffer, [x, y]: Point): Promise<Color> {
-  const context = await decodeImage(bytes);
-  const { width, height } = context.canvas;
-  const [red = 0, green = 0, blue = 0] = context.getImageData(x * width, y * height, 1, 1).data;
-  return [red, green, blue];
-}
 
 /** Touches and inspects the visible drawing. Every `Point` is in the drawing's coordinates. */
 export class Canvas {
@@ -83,27 +67,26 @@ export class Canvas {
   }
 
   /** Returns the colour that the screen shows at `point`. */
-  async readColor(point: Point): Promise<Color> {
+  async readColor(point: Point): Promise<Rgb> {
     const [x, y] = toScreenPoint(point, await this.getFrame());
     const screenshot = await this.page.screenshot({
       clip: { x: x - 1, y: y - 1, width: 2, height: 2 },
     });
-    return readPixel(screenshot, [0.5, 0.5]);
+    const { width, height, getPixel } = await decodeImage(screenshot);
+    return getPixel(width / 2, height / 2);
   }
 
   /** Returns the centre of the pure red pixels that the screen shows of the drawing. */
   async findRedDot(): Promise<Point> {
     const { left, top, ...size } = await this.getFrame();
-    const context = await decodeImage(
-      await this.page.screenshot({ clip: { x: left, y: top, ...size } }),
-    );
-    const { width, height } = context.canvas;
-    const { data } = context.getImageData(0, 0, width, height);
+    const screenshot = await this.page.screenshot({ clip: { x: left, y: top, ...size } });
+    const { width, height, getPixel } = await decodeImage(screenshot);
     const points: Point[] = [];
-    for (let index = 0; index < width * height; index += 1) {
-      const [red = 0, green = 0, blue = 0] = data.subarray(index * 4, index * 4 + 3);
-      if (red > 200 && green < 60 && blue < 60)
-        points.push([(index % width) + 0.5, Math.floor(index / width) + 0.5]);
+    for (let y = 0.5; y < height; y += 1) {
+      for (let x = 0.5; x < width; x += 1) {
+        const [red, green, blue] = getPixel(x, y);
+        if (red > 200 && green < 60 && blue < 60) points.push([x, y]);
+      }
     }
     const bounds = getBounds(points);
     return [(bounds.left + bounds.right) / 2 / width, (bounds.top + bounds.bottom) / 2 / height];

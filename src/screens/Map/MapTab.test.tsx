@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Image } from 'expo-image';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { layOutCanvas } from '../../../test/canvas';
 import { buildFields } from '../../../test/factories';
@@ -58,12 +57,6 @@ test('the shared PDF embeds the map as a data URI', async () => {
   const { services } = await openMapTab();
 
   await press('Share as PDF');
-  await act(async () =>
-    screen
-      .UNSAFE_getAllByType(Image)
-      .find(({ props }) => props.onDisplay)
-      ?.props.onDisplay(),
-  );
 
   await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
   const [{ name, bytes }] = services.sharing.sharedFiles as [{ name: string; bytes: Uint8Array }];
