@@ -7,6 +7,7 @@ import 'pdfjs-dist/legacy/build/pdf.worker.min.mjs';
 
 import type { PdfErrorCode, RenderOptions } from '../pdfRasterizer';
 import type { PdfRequest, PdfResponse, PdfResults, ReadRange } from './messages';
+import { joinTextRuns, type TextRun } from './textLines';
 
 const RANGE_CHUNK_BYTES = 256 * 1024;
 const MAX_MESSAGE_BYTES = 1024 * 1024;
@@ -100,15 +101,11 @@ async function runCommand(
 async function readText(page: PDFPageProxy): Promise<string[]> {
   // `getTextContent` iterates a stream with `for await`, which the web view of iOS does not support.
   const reader = page.streamTextContent().getReader();
-  const lines: { str: string; height: number }[] = [];
+  const runs: TextRun[] = [];
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    lines.push(...chunk.value.items);
+    runs.push(...chunk.value.items);
   }
-  return lines
-    .filter((line) => line.str.trim() !== '')
-    .sort((first, second) => second.height - first.height)
-    .slice(0, MAX_TEXT_LINE_COUNT)
-    .map((line) => line.str);
+  return joinTextRuns(runs).slice(0, MAX_TEXT_LINE_COUNT);
 }
 
 async function renderPage(

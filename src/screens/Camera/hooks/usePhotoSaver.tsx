@@ -25,7 +25,7 @@ export function usePhotoSaver(part: Part, draft: PhotoDraft): PhotoSaver {
   const account = useAccount();
   const { captureElement, captureHost } = useViewCapture();
 
-  /** A small photo is enlarged to the full size, so that its board is as legible as any other. */
+  /** A small photo is enlarged to the full size, so that its board stays legible. */
   async function burnBoard(shot: Shot, text: BoardText, corner: BoardCorner): Promise<string> {
     const scale = PHOTO_FORMAT.maxLongEdge / Math.max(shot.widthPx, shot.heightPx);
     const image = await captureElement({
