@@ -15,7 +15,7 @@ import { colors, tones } from '@/theme/theme';
 export const MAP_PAGE = { pageWidth: 1191, pageHeight: 842 };
 
 /** A longer list of parts starts on a page of its own. */
-const MAX_SIDE_PART_COUNT = 20;
+const MAX_SIDE_PART_COUNT = 22;
 
 export interface MapDocument {
   t: TFunction;
@@ -38,10 +38,11 @@ const STYLE = `
   .page { padding: 8px 40px 0; }
   header, .key { display: flex; flex-wrap: wrap; align-items: baseline; gap: 4px 24px; font-size: 15px; }
   header time { margin-left: auto; }
-  main { display: flex; gap: 24px; margin: 16px 0; }
+  main { display: flex; gap: 24px; margin-top: 16px; }
   .map { flex: 1; min-width: 0; text-align: center; }
   img { max-width: 100%; max-height: 840px; vertical-align: top; }
-  aside { width: 300px; }
+  .key { margin-top: 12px; font-size: 13px; }
+  aside { width: 350px; font-size: 11px; }
   .appendix { break-before: page; padding: 8px 40px; }
   .appendix .part { display: inline-flex; width: 24%; margin-right: 1%; vertical-align: top; }
   .part { display: flex; padding: 3px 0; border-top: 1px solid ${colors.border}; break-inside: avoid; }
@@ -99,8 +100,7 @@ export function buildMapHtml({
     <span>${escapeHtml(projectName)} · ${escapeHtml(drawingName)}</span>
     <time>${t('map.pdf.date', { date })}</time>
   </header>
-  <main><div class="map"><img src="${imageUri}" alt=""></div>${hasSideList ? `<aside>${partList}</aside>` : ''}</main>
-  ${renderKey(t)}
+  <main><div class="map"><img src="${imageUri}" alt="">${renderKey(t)}</div>${hasSideList ? `<aside>${partList}</aside>` : ''}</main>
 </div>
 ${hasAppendix ? `<div class="appendix">${partList}</div>` : ''}
 </body>
