@@ -45,8 +45,8 @@ export function TileField<Value>({
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
-              disabled={field.disabled}
-              onPress={() => onChange(option.value)}
+              disabled={field.disabled && !isSelected}
+              onPress={field.disabled ? undefined : () => onChange(option.value)}
               style={[
                 styles.tile,
                 { flexBasis },
