@@ -61,7 +61,9 @@ test('open items, samples and lab result', async ({ page, device, demo, t, captu
   await getChoice(device, t('sampleResult.detected')).click();
   await page.getByRole('checkbox', { name: t('asbestosType.chrysotile') }).click();
   await capture('samples-result-detected');
-  await page.mouse.wheel(0, 2000);
+  await device
+    .getText(t('samples.form.changingParts'))
+    .evaluate((heading) => heading.scrollIntoView());
   await capture('samples-result-preview');
 });
 
@@ -82,7 +84,7 @@ test('empty states', async ({ page, device, company, t, capture }) => {
   const [drawing] = await seedDrawings(api, project.id, 1);
   await api.createRecord(
     'plot',
-    buildFields('plot', { projectId: project.id, partId: part.id, drawingId: drawing?.id }),
+    buildFields('plot', { projectId: project.id, partId: part.id, drawingId: drawing.id }),
   );
   await device.getButton(t('syncBar.syncNow')).click();
   await page.getByRole('button', { name: t('survey.openItems.nothingOpen') }).click();
@@ -100,7 +102,7 @@ test('colleague’s edit and archived project', async ({ device, company, t, cap
   await getPartRow(device, t, 1).click();
   await getChoice(device, t('judgement.absent')).click();
   await getChoice(device, t('evidence.visual')).click();
-  await api.updateRecord('part', parts[0]!.id, { judgement: 'present', level: 3 });
+  await api.updateRecord('part', parts[0].id, { judgement: 'present', level: 3 });
   await device.getButton(t('syncBar.syncNow')).click();
   await expect(device.getText(t('survey.form.changedTitle'))).toBeVisible();
   await capture('survey-part-remote-edit');

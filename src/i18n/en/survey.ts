@@ -46,7 +46,7 @@ export const survey = {
     surveyedBy: 'Surveyed by {{name}} · {{date}}',
     surveyedAt: 'Surveyed · {{date}}',
     changedTitle: 'A colleague changed this part',
-    changedMessage: 'Your entries are kept. If you save, you will be asked which version to keep.',
+    changedMessage: 'If you save, you choose which version to keep.',
     showTheirs: 'Show theirs',
     deletedTitle: 'This part was deleted',
     deletedMessage: 'Your entries are kept. If you save, you will be asked whether to restore it.',

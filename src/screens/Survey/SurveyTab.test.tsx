@@ -15,7 +15,7 @@ it('leads to the plan when the project has no parts', async () => {
   await openSurveyTab([]);
   await press('Open the plan');
 
-  expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+  expect(await screen.findByRole('tab', { name: 'Plan' })).toBeSelected();
 });
 
 it('shows the progress of each room', async () => {

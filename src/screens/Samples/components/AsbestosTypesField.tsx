@@ -13,6 +13,12 @@ interface AsbestosTypesFieldProps extends Omit<FieldProps, 'label'> {
 
 export function AsbestosTypesField({ value, onChange, ...field }: AsbestosTypesFieldProps) {
   const { t } = useTranslation();
+
+  function toggle(type: AsbestosType): void {
+    if (field.disabled) return;
+    onChange(value.includes(type) ? value.filter((other) => other !== type) : [...value, type]);
+  }
+
   return (
     <FieldFrame label={t('samples.form.asbestosTypes')} {...field}>
       <View style={styles.chips}>
@@ -25,10 +31,8 @@ export function AsbestosTypesField({ value, onChange, ...field }: AsbestosTypesF
               isOnSurface
               label={t(`asbestosType.${type}`)}
               isSelected={isSelected}
-              disabled={field.disabled}
-              onPress={() =>
-                onChange(isSelected ? value.filter((other) => other !== type) : [...value, type])
-              }
+              disabled={field.disabled && !isSelected}
+              onPress={() => toggle(type)}
             />
           );
         })}

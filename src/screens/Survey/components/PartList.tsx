@@ -4,6 +4,7 @@ import {
   useEffectEvent,
   useMemo,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -59,19 +60,22 @@ export function PartList({
   contentStyle,
 }: PartListProps) {
   const listRef = useRef<FlashListRef<ListItem>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
   const items = useMemo(() => buildItems(parts), [parts]);
 
-  function revealActivePart(): void {
+  const revealActivePart = useEffectEvent(() => {
     const list = listRef.current;
     const index = items.findIndex((item) => item.key === activePartId);
     if (!list || index < 0) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     if (index < startIndex || index >= endIndex)
       void list.scrollToIndex({ index, viewPosition: 0.5 });
-  }
+  });
 
-  const handleActivePartChange = useEffectEvent(revealActivePart);
-  useEffect(() => handleActivePartChange(), [activePartId]);
+  useEffect(() => {
+    // computeVisibleIndices throws before the list's first layout.
+    if (isLoaded) revealActivePart();
+  }, [activePartId, isLoaded]);
   useEffect(
     () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
     [scrollResetKey],
@@ -98,7 +102,7 @@ export function PartList({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      onLoad={revealActivePart}
+      onLoad={() => setIsLoaded(true)}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

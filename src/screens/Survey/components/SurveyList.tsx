@@ -49,6 +49,8 @@ export function SurveyList({ project, parts, activePartId, onOpenPart }: SurveyL
   const canEdit = !isProjectReadOnly(project);
   const isSelecting = canEdit && isSelectionStarted;
   const nextPart = findNextUnsurveyedPart(parts, activePartId);
+  const shortcuts =
+    query === '' ? <SurveyShortcuts projectId={project.id} parts={parts} /> : undefined;
 
   function startSelecting(initialParts: PartSummary[] = []): void {
     setIsSelectionStarted(true);
@@ -114,11 +116,12 @@ export function SurveyList({ project, parts, activePartId, onOpenPart }: SurveyL
         value={filter}
         onChange={setFilter}
       />
+      {isTablet && shortcuts}
       <PartList
         parts={visibleParts}
         renderPart={renderPart}
         renderRoomDetail={renderRoomDetail}
-        header={query === '' ? <SurveyShortcuts projectId={project.id} parts={parts} /> : undefined}
+        header={isTablet ? undefined : shortcuts}
         emptyState={<NoResults onClear={clear} />}
         activePartId={activePartId}
         scrollResetKey={`${filter}:${query}`}
