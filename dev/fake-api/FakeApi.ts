@@ -8,6 +8,7 @@ import type { Services } from '@/platform/services';
 import { ApiSession } from '../server/ApiSession';
 import type { Account, NewAccount, Provisioner } from '../server/Provisioner';
 import { readFile, storeFile, type Upload } from './files';
+import { FakeInvitations } from './invitations';
 import { FakePull } from './pull';
 import { FakePush } from './push';
 import { FakeSessions } from './sessions';
@@ -30,6 +31,7 @@ export type Interceptor = (
 export class FakeApi implements Provisioner {
   readonly state = new FakeState();
   readonly sessions = new FakeSessions(this.state);
+  private readonly invitations = new FakeInvitations(this.state);
   private readonly pushHandler = new FakePush(this.state);
   private readonly pullHandler = new FakePull(this.state);
   readonly httpAdapter = createHttpAdapter(async (request) => this.handleRequest(request));
@@ -101,6 +103,9 @@ export class FakeApi implements Provisioner {
       this.pullHandler.resolveCursor(cursor);
       return { results: this.pushHandler.push(user, changes) };
     }
+    if (route === 'GET /invites') return this.invitations.list(user);
+    if (route === 'POST /invites')
+      return this.invitations.create(user, body as Schemas['NewInvitation']);
     if (route === 'POST /files') return storeFile(this.state, user, body as Upload);
     if (route.startsWith('GET /files/'))
       return readFile(this.state, user, path.slice('/files/'.length));

@@ -4,6 +4,7 @@ import { type RealServer, startRealServer } from '../realServer';
 import { describeAccessContract } from './accessContract';
 import { describeAuthContract } from './authContract';
 import { describeFileContract } from './fileContract';
+import { describeInvitationContract } from './invitationContract';
 import type { GetProvisioner } from './requests';
 import { describeSyncContract } from './syncContract';
 
@@ -14,6 +15,7 @@ function describeContract(getProvisioner: GetProvisioner): void {
   describeSyncContract(getProvisioner);
   describeAccessContract(getProvisioner);
   describeFileContract(getProvisioner);
+  describeInvitationContract(getProvisioner);
 }
 
 describe('fake API', () => {
