@@ -47,7 +47,7 @@ def handle_database_outage(error: Exception) -> Response:
 
 
 def handle_os_error(error: OSError) -> Response:
-    if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+    if error.errno not in (errno.ENOSPC, errno.EDQUOT, errno.EFBIG):
         return handle_unexpected_error(error)
     current_app.logger.error("No space left in STORAGE_DIRECTORY or the temporary directory")
     return build_error_response(ApiError(ErrorCode.STORAGE_FULL))

@@ -4,6 +4,7 @@ from typing import Any
 
 from flask import Flask, request
 from flask.json.provider import DefaultJSONProvider
+from werkzeug.exceptions import RequestEntityTooLarge
 
 from sekimap.limits import MAX_JSON_BYTES
 
@@ -19,8 +20,14 @@ class JsonProvider(DefaultJSONProvider):
 
 
 def limit_json_size() -> None:
-    if request.is_json:
-        request.max_content_length = MAX_JSON_BYTES
+    if not request.is_json:
+        return
+    request.max_content_length = MAX_JSON_BYTES
+    if request.content_length is None:
+        # Werkzeug truncates a chunked body at the limit, so one more byte reveals the excess.
+        request.max_content_length += 1
+        if len(request.get_data()) > MAX_JSON_BYTES:
+            raise RequestEntityTooLarge
 
 
 def init_json_requests(app: Flask) -> None:

@@ -1,6 +1,7 @@
 import errno
 import hashlib
 import os
+import time
 import tracemalloc
 from pathlib import Path
 from urllib.parse import quote
@@ -9,6 +10,7 @@ import pytest
 from flask import Flask
 from werkzeug.test import EnvironBuilder
 
+from sekimap.files.storage import MAX_STAGING_SECONDS
 from sekimap.limits import MAX_FILE_BYTES, MEBIBYTE
 from tests.support.companies import OwnerCompany, SurveyProject
 from tests.support.devices import Device, build_bearer_header
@@ -21,7 +23,8 @@ def file_key() -> str:
 
 
 def list_stored_files(app: Flask, project: SurveyProject) -> list[Path]:
-    return list(app.config["STORAGE_DIRECTORY"].glob(f"projects/{project.id}/*"))
+    directory = app.config["STORAGE_DIRECTORY"]
+    return [*directory.glob(f"projects/{project.id}/*"), *directory.glob("staging/*")]
 
 
 def test_download_is_an_attachment_with_the_original_name(
@@ -77,6 +80,21 @@ def test_truncated_upload_leaves_nothing(
 
     assert response.get_json()["error"]["code"] == "checksum_mismatch"
     assert list_stored_files(app, project) == []
+
+
+@pytest.mark.parametrize(("age_seconds", "is_kept"), [(0, True), (MAX_STAGING_SECONDS + 1, False)])
+def test_upload_removes_only_abandoned_staged_files(
+    app: Flask, admin: Device, project: SurveyProject, age_seconds: int, is_kept: bool
+) -> None:
+    staged_path = app.config["STORAGE_DIRECTORY"] / "staging" / "other-upload.tmp"
+    staged_path.parent.mkdir(parents=True, exist_ok=True)
+    staged_path.touch()
+    os.utime(staged_path, (0, time.time() - age_seconds))
+
+    admin.upload(project.id, generate_id(), b"photo")
+
+    assert staged_path.exists() == is_kept
+    staged_path.unlink(missing_ok=True)
 
 
 def test_upload_of_the_maximum_size_is_streamed(

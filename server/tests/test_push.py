@@ -224,6 +224,21 @@ def test_oversized_push_is_refused_with_the_limit(admin: Device) -> None:
     assert str(MAX_JSON_BYTES) in response.get_json()["error"]["message"]
 
 
+@pytest.mark.parametrize(("excess_bytes", "expected_status"), [(0, 200), (1, 413)])
+def test_chunked_push_has_the_same_size_limit(
+    admin: Device, excess_bytes: int, expected_status: int
+) -> None:
+    response = admin.request(
+        "POST",
+        "/sync/push",
+        data='{"changes": []}'.ljust(MAX_JSON_BYTES + excess_bytes),
+        content_type="application/json",
+        environ_overrides={"HTTP_TRANSFER_ENCODING": "chunked", "wsgi.input_terminated": True},
+    )
+
+    assert response.status_code == expected_status
+
+
 def test_project_holds_a_limited_number_of_parts(admin: Device, project: SurveyProject) -> None:
     creates = [
         project.build_create("part", partNumber=number)

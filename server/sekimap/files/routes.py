@@ -47,7 +47,7 @@ def upload_file(form: UploadForm) -> dict[str, Any]:
     user = get_current_user()
     authorize_upload(user, form.project_id)
 
-    with stage_file(form.file.stream, form.project_id) as staged_file:
+    with stage_file(form.file.stream) as staged_file:
         if staged_file.size_bytes > MAX_FILE_BYTES:
             raise ApiError(ErrorCode.FILE_TOO_LARGE)
         if staged_file.sha256 != form.sha256:
