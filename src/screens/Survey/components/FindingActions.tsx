@@ -15,7 +15,13 @@ import { SameMaterialSheet } from './SameMaterialSheet';
 import { UndoBar } from './UndoBar';
 
 /** What can be done with a judgement once it is chosen: copy it to other parts, or withdraw it. */
-export function FindingActions({ survey }: { survey: PartSurveyState }) {
+export function FindingActions({
+  survey,
+  isCompact,
+}: {
+  survey: PartSurveyState;
+  isCompact: boolean;
+}) {
   const { t } = useTranslation();
   const { form, control, submit } = survey;
   const judgement = useWatch({ control, name: 'judgement' });
@@ -40,6 +46,7 @@ export function FindingActions({ survey }: { survey: PartSurveyState }) {
       <Button
         variant="tinted"
         icon="copy"
+        isCompact={isCompact}
         label={t('survey.sameMaterial.title')}
         onPress={() => void submit(openSameMaterial)}
       />

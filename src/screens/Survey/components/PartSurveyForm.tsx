@@ -49,7 +49,7 @@ export function PartSurveyForm({ survey, hasTwoColumns, isOnSurface }: PartSurve
       disabled={isReadOnly}
     />
   );
-  const actions = !isMediaReadOnly && <FindingActions survey={survey} />;
+  const actions = !isMediaReadOnly && <FindingActions survey={survey} isCompact={hasTwoColumns} />;
 
   return (
     <>
