@@ -74,7 +74,7 @@ export async function startRealServer(options: RealServerOptions = {}): Promise<
 
   async function stop(): Promise<void> {
     await Promise.all(children.map((child) => stopProcess(child)));
-    await runDatabaseCommand('drop', environment.DATABASE_URL);
+    await runDatabaseCommand('drop', settings.DATABASE_URL);
     await rm(environment.STORAGE_DIRECTORY, { recursive: true, force: true });
   }
 

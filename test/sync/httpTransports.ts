@@ -16,7 +16,9 @@ export function createHttpFileTransport(files: FileStore): FileTransport {
   return {
     async upload(options) {
       const bytes = new Uint8Array(await files.readBytes(options.path));
-      const file = new File([bytes], options.fileName, { type: options.mime });
+      const form = new FormData();
+      Object.entries(options.fields).forEach(([name, value]) => form.append(name, value));
+      form.append('file', new File([bytes], options.fileName, { type: options.mime }));
       const config = { ...buildRequestConfig(options), responseType: 'text' } as const;
       const response = await axios.postForm<string>(
         options.url,
