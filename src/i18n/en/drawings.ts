@@ -37,7 +37,7 @@ export const drawings = {
   shapeCount_other: '{{count}} shapes',
   viewer: {
     showOriginal: 'Original PDF',
-    showPage: 'This page only',
+    showPage: 'This page',
     plot: 'Plot parts',
     originalFailed: 'The original PDF could not be shown.',
   },

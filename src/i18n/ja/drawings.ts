@@ -36,8 +36,8 @@ export const drawings: Translation<typeof source> = {
   shapeCount_other: '図形{{count}}個',
   viewer: {
     showOriginal: '元のPDF',
-    showPage: 'このページのみ',
-    plot: 'プロットする',
+    showPage: 'このページ',
+    plot: 'プロット',
     originalFailed: '元のPDFを表示できませんでした。',
   },
   file: {
