@@ -20,11 +20,7 @@ export function createHttpFileTransport(files: FileStore): FileTransport {
       Object.entries(options.fields).forEach(([name, value]) => form.append(name, value));
       form.append('file', new File([bytes], options.fileName, { type: options.mime }));
       const config = { ...buildRequestConfig(options), responseType: 'text' } as const;
-      const response = await axios.postForm<string>(
-        options.url,
-        { ...options.fields, file },
-        config,
-      );
+      const response = await axios.post<string>(options.url, form, config);
       return { status: response.status, body: response.data };
     },
 
