@@ -31,7 +31,8 @@ export interface CanvasState<Target> {
 interface DrawingCanvasProps<Target> extends MapContent, CanvasInteraction<Target> {
   drawing: Drawing;
   highlightedPartId?: string | null;
-  hasCompactMarkers?: boolean;
+  /** For an overview on a phone: smaller markers, and the zoom buttons in a row. */
+  isCompact?: boolean;
   focusPoint?: Point;
   /** The height that other controls cover at the bottom. */
   bottomInset?: number;
@@ -62,7 +63,7 @@ function ZoomableDrawing<Target>({
   markers,
   shapes,
   highlightedPartId,
-  hasCompactMarkers,
+  isCompact,
   focusPoint,
   bottomInset = 0,
   renderUnderlay,
@@ -104,13 +105,16 @@ function ZoomableDrawing<Target>({
               style={StyleSheet.absoluteFill}
             />
           </Animated.View>
-          <MapLayers {...{ markers, shapes, frame, canvas, highlightedPartId, hasCompactMarkers }}>
+          <MapLayers
+            {...{ markers, shapes, frame, canvas, highlightedPartId }}
+            hasCompactMarkers={isCompact}
+          >
             {renderUnderlay?.(state)}
           </MapLayers>
         </View>
       </GestureDetector>
       {renderOverlay?.(state)}
-      <ZoomControls zoomBy={zoomBy} fit={fit} bottom={bottomInset} />
+      <ZoomControls zoomBy={zoomBy} fit={fit} bottom={bottomInset} isRow={isCompact} />
     </>
   );
 }

@@ -23,7 +23,6 @@ interface MapLayersProps extends MapContent {
   frame: DerivedValue<Frame>;
   canvas: Size;
   highlightedPartId?: string | null;
-  /** Makes room for an overview on a small screen. */
   hasCompactMarkers?: boolean;
   /** Multiplies the size of markers, labels and lines. */
   symbolScale?: number;

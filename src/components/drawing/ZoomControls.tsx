@@ -10,12 +10,13 @@ const ZOOM_STEP = 2;
 
 interface ZoomControlsProps extends Pick<ViewportControl, 'zoomBy' | 'fit'> {
   bottom: number;
+  isRow?: boolean;
 }
 
-export function ZoomControls({ zoomBy, fit, bottom }: ZoomControlsProps) {
+export function ZoomControls({ zoomBy, fit, bottom, isRow }: ZoomControlsProps) {
   const { t } = useTranslation();
   return (
-    <View style={[styles.controls, { bottom: bottom + spacing.md }]}>
+    <View style={[styles.controls, isRow && styles.row, { bottom: bottom + spacing.md }]}>
       <IconButton
         icon="plus"
         label={t('map.zoomIn')}
@@ -35,4 +36,5 @@ export function ZoomControls({ zoomBy, fit, bottom }: ZoomControlsProps) {
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', right: spacing.md, gap: spacing.sm, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row' },
 });

@@ -11,7 +11,7 @@ import { StaticMapLayers } from './StaticMapLayers';
 
 const LONG_EDGE_PX = 2_400;
 /** Markers and lines have the proportions that they have on a canvas of this many points. */
-const REFERENCE_LONG_EDGE = 1_300;
+const REFERENCE_LONG_EDGE = 1_100;
 const JPEG_QUALITY = 0.85;
 const TEMPORARY_PATH = 'captures/map.jpg';
 

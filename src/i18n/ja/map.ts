@@ -74,7 +74,7 @@ export const map: Translation<typeof source> = {
       polygon: '頂点を順にタップ',
       arrow: '矢印の先に向かってドラッグ',
       text: '文字を入れる位置をタップ',
-      impact: '範囲をドラッグ、または頂点をタップ',
+      impact: 'ドラッグ、または頂点をタップ',
     },
     moveHint: '図形のドラッグで移動、頂点のドラッグで変形',
     colors: '色',

@@ -85,7 +85,7 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
           drawing={drawing}
           markers={markers}
           shapes={shapes}
-          hasCompactMarkers={!isTablet}
+          isCompact={!isTablet}
           onTap={openTouchedPart}
         />
         <MapKey />

@@ -8,6 +8,8 @@ import { Sheet } from '@/components/shared/overlay/Sheet';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import type { Drawing, Plot } from '@/domain/entities';
+import { isSameFloor } from '@/domain/floors';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { colors, radius, sizes, spacing } from '@/theme/theme';
 
 interface DrawingPickerProps {
@@ -21,6 +23,12 @@ export function DrawingPicker({ drawings, plots, value, onChange }: DrawingPicke
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
+  // A phone's header has room for a floor, but seldom for a name.
+  const isNamedByFloor =
+    !useIsTablet() &&
+    value.floor !== '' &&
+    drawings.filter(({ floor }) => isSameFloor(floor, value.floor)).length === 1;
+
   function describeDrawing({ id, floor }: Drawing): string {
     const count = plots.filter(({ drawingId }) => drawingId === id).length;
     return [floor, t('map.markerCount', { count })].filter(Boolean).join(' · ');
@@ -33,8 +41,8 @@ export function DrawingPicker({ drawings, plots, value, onChange }: DrawingPicke
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Text variant="label" color={colors.text} numberOfLines={1} style={styles.name}>
-          {value.name}
+        <Text variant="strong" numberOfLines={1} style={styles.name}>
+          {isNamedByFloor ? value.floor : value.name}
         </Text>
         <Icon name="chevron-down" size={16} />
       </Touchable>

@@ -68,7 +68,7 @@ export function EditorCanvas({ editor }: { editor: MapEditor }) {
         markers={markers}
         shapes={shapes.filter((shape) => shape !== selectedShape)}
         highlightedPartId={linkedPart?.id}
-        hasCompactMarkers={!isTablet}
+        isCompact={!isTablet}
         focusPoint={focusPoint}
         bottomInset={CONTROLS_HEIGHT}
         isDoubleTapDisabled={isPlacingCorners}
