@@ -1,7 +1,10 @@
 import type { Route } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
+import { getFixturePath } from '../../test/fixturePaths';
 import { seedProject } from '../../test/seedProject';
-import { openFirstPart, openPart, takePhoto } from '../support/media';
+import type { Device } from '../support/Device';
+import { openFirstPart, openPart, savePhoto } from '../support/media';
 import { getSyncBar, savePartSurvey } from '../support/sync';
 import { expect, test } from '../support/test';
 
@@ -9,6 +12,16 @@ const PARTS = [
   { room: 'Boiler room', materialCategory: 'sprayedCoating' },
   { room: 'Boiler room', location: 'pipe', materialCategory: 'insulation' },
 ];
+
+async function addLibraryPhoto(device: Device, t: TFunction): Promise<void> {
+  await device.getButton(t('camera.photoTile')).click();
+  await device.pickFiles(
+    () => device.getButton(t('camera.pickFromLibrary')).click(),
+    [getFixturePath('exif-orientation-6.jpg')],
+  );
+  await savePhoto(device, t);
+  await device.getButton(t('action.close')).click();
+}
 
 function fulfillJson(route: Route, status: number, json: object): Promise<void> {
   return route.fulfill({ status, json, headers: { 'Access-Control-Allow-Origin': '*' } });
@@ -21,7 +34,7 @@ test('pending changes and conflicts', async ({ page, device, company, t, capture
   await device.goOffline();
   await savePartSurvey(device, t, { judgement: 'present', sampleId: 'S-012' });
   await openPart(device, t, 2);
-  await takePhoto(device, t);
+  await addLibraryPhoto(device, t);
   await getSyncBar(device, t, 2).click();
   await capture('sync-pending');
 
@@ -49,7 +62,7 @@ test('failed upload and Not sent', async ({ page, device, company, t, capture })
   await page.route('**/files', (route) =>
     fulfillJson(route, 409, { error: { code: 'file_conflict', message: '' } }),
   );
-  await takePhoto(device, t);
+  await addLibraryPhoto(device, t);
   await expect(device.getText(t('sync.notice.uploadFailed'))).toBeVisible();
 
   await page.route('**/sync/push', (route) => {

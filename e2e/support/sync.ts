@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Judgement } from '@/domain/entities';
 
 import type { Device } from './Device';
+import { getChoice, getTextField } from './survey';
 
 /** Fills the open part's survey and saves it. */
 export async function savePartSurvey(
@@ -11,10 +12,9 @@ export async function savePartSurvey(
   t: TFunction,
   finding: { judgement: Judgement; sampleId: string },
 ): Promise<void> {
-  const { page } = device;
-  await page.getByRole('radio', { name: t(`judgement.${finding.judgement}`), exact: true }).click();
-  await page.getByRole('radio', { name: t('evidence.documents'), exact: true }).click();
-  await page.getByRole('textbox', { name: t('partField.sampleId') }).fill(finding.sampleId);
+  await getChoice(device, t(`judgement.${finding.judgement}`)).click();
+  await getChoice(device, t('evidence.documents')).click();
+  await getTextField(device, t('partField.sampleId')).fill(finding.sampleId);
   await device.getButton(t('action.save')).click();
 }
 
