@@ -7,6 +7,8 @@ import type { Project } from '@/domain/entities';
 import type { Credentials, FileContent } from '../../dev/server/ApiSession';
 import type { Device } from './Device';
 
+const VIDEO_HAS_ENOUGH_DATA = 4;
+
 export type Rgb = [number, number, number];
 
 export interface DecodedImage {
@@ -57,6 +59,8 @@ export async function importDrawings(
 /** Opens the camera from the open part, saves one photo and returns to the part. */
 export async function takePhoto(device: Device, t: TFunction): Promise<void> {
   await device.getButton(t('camera.photoTile')).click();
+  // In a browser, expo-camera reports ready before its video has a frame to capture.
+  await expect(device.page.locator('video')).toHaveJSProperty('readyState', VIDEO_HAS_ENOUGH_DATA);
   await device.getButton(t('camera.shutter')).click();
   await savePhoto(device, t);
   await device.getButton(t('action.close')).click();
