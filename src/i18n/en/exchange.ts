@@ -13,7 +13,7 @@ export const exchange = {
   uploading: 'Uploading',
   downloading: 'Downloading',
   uploaded: 'Uploaded to exchanged files',
-  confirmTitle: 'Send “{{fileName}}”?',
+  confirmTitle: 'Send this file?',
   confirmPartners: 'Your company and these partners will see it: {{partners}}.',
   confirmNoPartners:
     'Your company will see it, and so will any partner assigned to this project later.',

@@ -7,8 +7,8 @@ export const government = {
   },
   field: {
     workType: 'Work type',
-    workStart: 'Work starts',
-    workEnd: 'Work ends',
+    workStart: 'Work start date',
+    workEnd: 'Work end date',
     permitNo: 'Permit no.',
     workOutline: 'Outline of the works',
     contractSum: 'Contract sum (yen)',

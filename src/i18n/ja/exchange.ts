@@ -16,7 +16,7 @@ export const exchange: Translation<typeof source> = {
   uploading: 'アップロード中',
   downloading: 'ダウンロード中',
   uploaded: '共有ファイルにアップロードしました',
-  confirmTitle: '「{{fileName}}」を送りますか？',
+  confirmTitle: 'このファイルを送りますか？',
   confirmPartners: '自社のメンバーと、次の協力会社が閲覧できます：{{partners}}',
   confirmNoPartners:
     '自社のメンバーが閲覧できます。今後この案件に割り当てる協力会社も閲覧できます。',

@@ -51,17 +51,17 @@ export const government: Translation<typeof source> = {
     endBeforeStart: '開始日以降の日付を選んでください。',
   },
   readyTitle: '出力できます',
-  readyMessage_other: '石綿あり・みなし含有の{{count, number}}箇所をCSVに出力します。',
-  noRowsTitle: '出力する箇所がありません',
-  noRowsMessage: '石綿あり・みなし含有の箇所がないため、CSVは見出し行のみになります。',
+  readyMessage_other: '石綿あり・みなし含有の{{count, number}}部位をCSVに出力します。',
+  noRowsTitle: '出力する部位がありません',
+  noRowsMessage: '石綿あり・みなし含有の部位がないため、CSVは見出し行のみになります。',
   undeterminedTitle: '調査が完了していません',
   undeterminedMessage:
-    '未調査 {{unsurveyed, number}}箇所、分析待ち {{pendingAnalysis, number}}箇所はCSVに含まれませんが、石綿を含む可能性があります。',
+    '未調査 {{unsurveyed, number}}部位、分析待ち {{pendingAnalysis, number}}部位はCSVに含まれませんが、石綿を含む可能性があります。',
   export: 'CSVを出力',
   exportAnyway: 'このまま出力',
   categories: {
     heading: '建材の種類ごとの結果',
-    partCount_other: '{{count, number}}箇所',
+    partCount_other: '{{count, number}}部位',
     noParts: '該当なし',
   },
 };

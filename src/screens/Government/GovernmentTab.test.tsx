@@ -54,7 +54,7 @@ test('an incomplete form is saved and synced', async () => {
 
 test('a new form refuses a start date before the device’s today', async () => {
   const { services } = await openGovernmentTab();
-  await press(/^Work starts:/);
+  await press(/^Work start date:/);
   act(() => services.datePicker.confirm('2026-06-30'));
 
   await press('Save');

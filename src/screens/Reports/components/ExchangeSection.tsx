@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/shared/Badge';
 import { Button } from '@/components/shared/Button';
 import { Card, Divider } from '@/components/shared/Card';
-import { EmptyState } from '@/components/shared/EmptyState';
 import { Icon } from '@/components/shared/Icon';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
@@ -86,12 +85,14 @@ export function ExchangeSection({ project }: { project: Project }) {
         </View>
       )}
       {exchangedFiles.length === 0 ? (
-        <EmptyState
-          icon="paperclip"
-          tone="neutral"
-          title={t('exchange.emptyTitle')}
-          message={t(isReadOnly ? 'exchange.emptyArchivedMessage' : 'exchange.emptyMessage')}
-        />
+        <Card isList>
+          <ListRow
+            icon="paperclip"
+            tone="neutral"
+            title={t('exchange.emptyTitle')}
+            subtitle={t(isReadOnly ? 'exchange.emptyArchivedMessage' : 'exchange.emptyMessage')}
+          />
+        </Card>
       ) : (
         <Card isList>
           {exchangedFiles.map((file, index) => (
@@ -140,7 +141,8 @@ export function ExchangeSection({ project }: { project: Project }) {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
-  upload: { paddingHorizontal: spacing.xs },
+  // Keeps the header as tall as one without a button.
+  upload: { marginVertical: -spacing.xs, paddingHorizontal: spacing.xs },
   notice: { marginBottom: spacing.sm },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -77,11 +77,12 @@ export function useExchange(project: Project): Exchange {
     // A partner is not told which other partners are assigned.
     if (!isCompanyMember(user)) return true;
     const partners = listPartnerNames(context.database, project).join(t('exchange.listSeparator'));
+    const audience = partners
+      ? t('exchange.confirmPartners', { partners })
+      : t('exchange.confirmNoPartners');
     return confirm({
-      title: t('exchange.confirmTitle', { fileName }),
-      message: partners
-        ? t('exchange.confirmPartners', { partners })
-        : t('exchange.confirmNoPartners'),
+      title: t('exchange.confirmTitle'),
+      message: `${fileName}\n\n${audience}`,
       confirmLabel: t('exchange.confirmAction'),
     });
   }
