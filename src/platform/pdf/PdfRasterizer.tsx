@@ -14,11 +14,8 @@ export function PdfRasterizer({ ref, files }: PdfRasterizerProps): ReactElement 
   useImperativeHandle(ref, () => queue, [queue]);
   useEffect(() => () => queue.rejectRequests('the rasterizer was unmounted'), [queue]);
 
-  // The default handler reloads the web view, which would repeat the page that exhausted its memory.
-  function handleProcessExit(): void {
-    queue.rejectRequests('the web view process ended');
-    restartWebView();
-  }
+  // The default handler reloads the web view, which repeats an oversized page without limit.
+  const handleProcessExit = (): void => queue.recoverWebView('the web view process ended');
 
   return (
     <View aria-hidden style={styles.invisible}>

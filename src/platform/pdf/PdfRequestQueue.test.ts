@@ -10,13 +10,13 @@ async function createQueue() {
   const files = new MemoryFileStore();
   await files.writeBytes(PATH, Buffer.from('0123456789'));
   const requests: PdfRequest[] = [];
-  const onTimeout = jest.fn();
+  const restartWebView = jest.fn();
   const queue = new PdfRequestQueue(
     files,
     (request) => request && requests.push(request),
-    onTimeout,
+    restartWebView,
   );
-  return { files, requests, onTimeout, queue };
+  return { files, requests, restartWebView, queue };
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate'] }));
@@ -58,13 +58,22 @@ test('an empty file is damaged', async () => {
   await expect(queue.countPages(PATH)).rejects.toMatchObject({ code: 'damaged' });
 });
 
-test('a web view that never answers fails the request and is restarted', async () => {
-  const { queue, onTimeout } = await createQueue();
-  const pageCount = queue.countPages(PATH);
+test('a web view that does not answer is restarted', async () => {
+  const { queue, restartWebView } = await createQueue();
+  void queue.countPages(PATH);
   await setImmediate();
 
   jest.runOnlyPendingTimers();
 
+  expect(restartWebView).toHaveBeenCalledTimes(1);
+});
+
+test('a request that times out twice fails', async () => {
+  const { queue } = await createQueue();
+  const pageCount = queue.countPages(PATH);
+  await setImmediate();
+
+  jest.runAllTimers();
+
   await expect(pageCount).rejects.toMatchObject({ code: 'renderFailed' });
-  expect(onTimeout).toHaveBeenCalledTimes(1);
 });

@@ -5,9 +5,12 @@ import { PdfError, type PdfRasterizerHandle, type RenderOptions } from '../pdfRa
 import type { PdfCommand, PdfRequest, PdfResponse, PdfResults, ReadRange } from './messages';
 
 const REQUEST_TIMEOUT_MS = 120_000;
+/** The system can end a web view for reasons other than the page, such as a locked screen. */
+const MAX_ATTEMPT_COUNT = 2;
 
 interface QueueEntry {
   request: PdfRequest;
+  attemptCount: number;
   resolve(response: PdfResponse): void;
 }
 
@@ -20,7 +23,7 @@ export class PdfRequestQueue implements PdfRasterizerHandle {
   constructor(
     private readonly files: FileStore,
     private readonly onRequest: (request: PdfRequest | null) => void,
-    private readonly onTimeout: () => void,
+    private readonly restartWebView: () => void,
   ) {}
 
   countPages(path: string): Promise<number> {
@@ -52,6 +55,17 @@ export class PdfRequestQueue implements PdfRasterizerHandle {
     this.startNextRequest();
   };
 
+  /** Replaces a dead web view. The running request is repeated in the new one, or else fails. */
+  recoverWebView(detail: string): void {
+    const [entry] = this.entries;
+    if (entry && entry.attemptCount >= MAX_ATTEMPT_COUNT) {
+      this.entries.shift();
+      entry.resolve({ errorCode: 'renderFailed', detail });
+    }
+    this.restartWebView();
+    this.startNextRequest();
+  }
+
   /** Fails every open request. */
   rejectRequests(detail: string): void {
     this.entries.splice(0).forEach(({ resolve }) => resolve({ errorCode: 'renderFailed', detail }));
@@ -65,7 +79,8 @@ export class PdfRequestQueue implements PdfRasterizerHandle {
     const byteCount = await this.files.getSize(path);
     if (!byteCount) throw new PdfError('damaged', 'the file is empty or missing');
     const response = await new Promise<PdfResponse>((resolve) => {
-      this.entries.push({ request: { id: this.nextId++, path, byteCount, command }, resolve });
+      const request = { id: this.nextId++, path, byteCount, command };
+      this.entries.push({ request, attemptCount: 0, resolve });
       if (this.entries.length === 1) this.startNextRequest();
     });
     if ('errorCode' in response) throw new PdfError(response.errorCode, response.detail);
@@ -74,12 +89,13 @@ export class PdfRequestQueue implements PdfRasterizerHandle {
 
   private startNextRequest(): void {
     clearTimeout(this.timer);
-    const request = this.entries[0]?.request ?? null;
-    this.onRequest(request);
-    if (!request) return;
-    this.timer = setTimeout(() => {
-      this.rejectRequests(`no response within ${REQUEST_TIMEOUT_MS} ms`);
-      this.onTimeout();
-    }, REQUEST_TIMEOUT_MS);
+    const [entry] = this.entries;
+    this.onRequest(entry?.request ?? null);
+    if (!entry) return;
+    entry.attemptCount += 1;
+    this.timer = setTimeout(
+      () => this.recoverWebView(`no response within ${REQUEST_TIMEOUT_MS} ms`),
+      REQUEST_TIMEOUT_MS,
+    );
   }
 }

@@ -76,6 +76,8 @@ export function useDrawingImport(projectId: string, staged: StagedPages) {
         },
       });
     } catch (error) {
+      // Closing the screen cancels the import and rejects the rasterizer's open request.
+      if (signal.aborted) return;
       workspace.reporter.recordError(error, 'drawing.import');
       if (error instanceof PdfError) setFailedPage(currentPage);
       else toast.error(t('drawings.import.failed'));
