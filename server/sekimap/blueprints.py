@@ -1,5 +1,6 @@
 """Factories for blueprints whose routes appear in the OpenAPI file."""
 
+from flask import Response
 from flask_openapi3.blueprint import APIBlueprint
 from flask_openapi3.types import ResponseDict
 
@@ -14,6 +15,12 @@ def get_operation_id(*, name: str, path: str, method: str) -> str:
     return name
 
 
+def forbid_caching(response: Response) -> Response:
+    """A phone's HTTP cache may otherwise answer a repeated pull with an earlier page."""
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
+
+
 def create_public_blueprint(name: str) -> APIBlueprint:
     return APIBlueprint(
         name, __name__, abp_responses=ERROR_RESPONSES, operation_id_callback=get_operation_id
@@ -25,4 +32,5 @@ def create_authenticated_blueprint(name: str) -> APIBlueprint:
     blueprint = create_public_blueprint(name)
     blueprint.abp_security = BEARER_SECURITY
     blueprint.before_request(authenticate_request)
+    blueprint.after_request(forbid_caching)
     return blueprint

@@ -89,3 +89,7 @@ def test_malformed_cursor_is_refused(admin: Device) -> None:
 
     assert response.status_code == 422
     assert list(response.get_json()["error"]["fields"]) == ["since"]
+
+
+def test_pull_forbids_caching(admin: Device) -> None:
+    assert admin.request("GET", "/sync/pull").headers["Cache-Control"] == "no-store"
