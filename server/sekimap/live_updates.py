@@ -65,10 +65,7 @@ def notify_users(*conditions: ColumnElement[bool]) -> None:
 
 @records_changed.connect
 def notify_readers(
-    _sender: None,
-    owner_company_id: str,
-    partner_company_ids: Collection[str],
-    **_details: object,
+    _sender: None, owner_company_id: str, partner_company_ids: Collection[str]
 ) -> None:
     notify_users(User.company_id.in_([owner_company_id, *partner_company_ids]))
 

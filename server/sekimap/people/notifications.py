@@ -17,11 +17,7 @@ def commit_company_change(owner_company_id: str, company_id: str) -> None:
     is_partner = company_id != owner_company_id
     partner_company_ids = {company_id} if is_partner else list_assigned_partner_ids(company_id)
     db.session.commit()
-    records_changed.send(
-        owner_company_id=owner_company_id,
-        project_ids=set(),
-        partner_company_ids=partner_company_ids,
-    )
+    records_changed.send(owner_company_id=owner_company_id, partner_company_ids=partner_company_ids)
 
 
 def list_assigned_partner_ids(owner_company_id: str) -> set[str]:

@@ -8,7 +8,7 @@ from sekimap.database import db
 from sekimap.errors import ApiError, ErrorCode, convert_validation_error
 from sekimap.models import User
 from sekimap.sync import results as change_results
-from sekimap.sync.audience import find_audience
+from sekimap.sync.audience import find_affected_partner_ids
 from sekimap.sync.cursors import get_latest_cursor, resolve_cursor
 from sekimap.sync.entities import ENTITY_BY_NAME
 from sekimap.sync.operations import ChangeApplier
@@ -35,10 +35,12 @@ def push_changes(user: User, request: PushRequest) -> list[dict[str, Any]]:
     current_records = change_results.load_current_records(
         user, [change for change in changes if results[change.id]["includes_record"]]
     )
-    audience = find_audience(applier.working_set)
+    partner_ids = find_affected_partner_ids(applier.working_set)
     db.session.commit()
-    if audience:
-        records_changed.send(owner_company_id=user.owner_company_id, **audience._asdict())
+    if any(applier.working_set.changed_rows.values()):
+        records_changed.send(
+            owner_company_id=user.owner_company_id, partner_company_ids=partner_ids
+        )
     return [
         change_results.render_result_with_record(change, results[change.id], current_records)
         if isinstance(change, Change)

@@ -36,8 +36,6 @@ def remove_archived_project(project_id: str, archived_before: datetime) -> bool:
     # Partners received their purge when the project was archived.
     record_purges(owner_company_id, project_id, [owner_company_id])
     db.session.commit()
-    records_changed.send(
-        owner_company_id=owner_company_id, project_ids={project_id}, partner_company_ids=set()
-    )
+    records_changed.send(owner_company_id=owner_company_id, partner_company_ids=set())
     remove_project_files(project_id)
     return True

@@ -6,8 +6,8 @@ records_changed = signals.signal(
     "records-changed",
     doc="""Sent after a commit that gives devices something to pull.
 
-    Keyword arguments: `owner_company_id`, `project_ids`, and `partner_company_ids`, the partner
-    companies that could read one of those projects before or after the commit.
+    Keyword arguments: `owner_company_id`, and `partner_company_ids`, the partner companies that
+    could read a changed row before or after the commit.
     A receiver must not raise, because the commit has already succeeded.
     """,
 )
