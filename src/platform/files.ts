@@ -16,6 +16,8 @@ export interface FileStore {
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing `path` is not an error. */
   remove(path: string): Promise<void>;
+  /** Removes a file that the camera or the `ImageService` wrote. A missing file is not an error. */
+  removeCacheFile(uri: string): Promise<void>;
   /** Returns the lowercase hexadecimal digest. */
   computeSha256(path: string): Promise<string>;
   getDirectorySize(path: string): Promise<number>;

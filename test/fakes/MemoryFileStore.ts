@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { FileStore } from '@/platform/files';
 
 const DOCUMENT_URI = 'file:///documents/';
+const CACHE_URI = 'file:///cache/';
 
 export class MemoryFileStore implements FileStore {
   freeBytes = 10 * 1024 ** 3;
@@ -10,9 +11,13 @@ export class MemoryFileStore implements FileStore {
 
   /** Stores `bytes` outside the document directory, as a picker or the camera does. */
   addCacheFile(bytes: Uint8Array): string {
-    const uri = `file:///cache/${randomUUID()}`;
+    const uri = CACHE_URI + randomUUID();
     this.bytesByUri.set(uri, bytes);
     return uri;
+  }
+
+  listCacheUris(): string[] {
+    return [...this.bytesByUri.keys()].filter((uri) => uri.startsWith(CACHE_URI));
   }
 
   readUri(uri: string): Uint8Array {
@@ -60,6 +65,10 @@ export class MemoryFileStore implements FileStore {
 
   async remove(path: string): Promise<void> {
     for (const filePath of this.listPaths(path)) this.bytesByUri.delete(DOCUMENT_URI + filePath);
+  }
+
+  async removeCacheFile(uri: string): Promise<void> {
+    this.bytesByUri.delete(uri);
   }
 
   async computeSha256(path: string): Promise<string> {

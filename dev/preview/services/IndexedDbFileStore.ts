@@ -56,6 +56,10 @@ export class IndexedDbFileStore implements FileStore {
     filePaths.forEach((filePath) => this.revokeUri(filePath));
   }
 
+  async removeCacheFile(uri: string): Promise<void> {
+    URL.revokeObjectURL(uri);
+  }
+
   async computeSha256(path: string): Promise<string> {
     const blob = await this.readBlob(path);
     const digest = await crypto.subtle.digest('SHA-256', await blob.arrayBuffer());

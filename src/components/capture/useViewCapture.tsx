@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { View } from 'react-native';
 
+import { removeCacheFiles } from '@/components/files/removeCacheFiles';
 import type { ImageFile } from '@/platform/media';
 import { useServices } from '@/platform/ServicesContext';
 
@@ -23,7 +24,8 @@ export interface ViewCapture {
 
 /** Composes an image and an overlay off screen, at a pixel size that no device setting changes. */
 export function useViewCapture(): ViewCapture {
-  const { images, createId } = useServices();
+  const services = useServices();
+  const { images, createId } = services;
   const surface = useRef<View>(null);
   const [captureHost, setCaptureHost] = useState<ReactNode>(null);
 
@@ -52,6 +54,7 @@ export function useViewCapture(): ViewCapture {
       await displayComposition(composition);
       const uri = await images.captureView(surface, { quality: 1 });
       const image = await images.convertToJpeg(uri, { maxLongEdge, quality });
+      removeCacheFiles(services, [uri]);
       const longEdge = Math.max(image.width, image.height);
       if (maxLongEdge - longEdge > SIZE_TOLERANCE_PX) {
         throw new Error(`Captured a long edge of ${longEdge} px, expected ${maxLongEdge} px`);

@@ -48,6 +48,15 @@ test('readBytes reads a range', async () => {
   );
 });
 
+test('removeCacheFile deletes the file at a URI', async () => {
+  const cacheFile = new File(Paths.cache, 'shot.jpg');
+  cacheFile.write(BYTES);
+
+  await fileStore.removeCacheFile(cacheFile.uri);
+
+  expect(cacheFile.exists).toBe(false);
+});
+
 test('a copy outlives its source in the cache', async () => {
   const pickedFile = new File(Paths.cache, 'picked.pdf');
   pickedFile.write(BYTES);

@@ -58,6 +58,11 @@ export const fileStore: FileStore = {
     (isDirectory ? new Directory(Paths.document, path) : getDocumentFile(path)).delete();
   },
 
+  async removeCacheFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
   computeSha256: (path) => BlobUtil.fs.hash(getAbsolutePath(path), 'sha256'),
 
   async getDirectorySize(path) {

@@ -66,6 +66,23 @@ test('a photo without the board stores the picture itself', async () => {
   expect(await readUploadedPhoto(app)).toMatchObject({ content: 'picture', boardShown: false });
 });
 
+test('a saved photo leaves no intermediate image in the cache', async () => {
+  const { services } = await renderCamera();
+
+  await savePhoto();
+
+  await waitFor(() => expect(services.files.listCacheUris()).toEqual([]));
+});
+
+test('a photo is saved although the cache cannot be cleared', async () => {
+  const app = await renderCamera();
+  jest.spyOn(app.services.files, 'removeCacheFile').mockRejectedValue(new Error('EPERM'));
+
+  await savePhoto();
+
+  expect(await readUploadedPhoto(app)).toMatchObject({ content: 'captured view' });
+});
+
 test('a retake removes the shot', async () => {
   const { services } = await renderCamera();
   await press('Take photo');

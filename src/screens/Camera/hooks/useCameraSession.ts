@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { removeCacheFiles } from '@/components/files/removeCacheFiles';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { BoardText, Part, Project } from '@/domain/entities';
 import { useAccount } from '@/hooks/useAccount';
@@ -24,7 +25,8 @@ export function useCameraSession(
   camera: RefObject<CameraView | null>,
 ) {
   const { t } = useTranslation();
-  const { clock, pickers, reporter } = useServices();
+  const services = useServices();
+  const { clock, pickers, reporter } = services;
   const { user } = useAccount();
   const draft = usePhotoDraft(part.id);
   const [board, updateBoard] = useBoardSettings();
@@ -59,7 +61,9 @@ export function useCameraSession(
   async function takePhoto(): Promise<void> {
     const takenAt = clock.now().toISOString();
     const picture = await camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.95 });
-    if (picture) await draft.storeShot(picture.uri, { takenAt, source: 'camera' });
+    if (!picture) return;
+    await draft.storeShot(picture.uri, { takenAt, source: 'camera' });
+    removeCacheFiles(services, [picture.uri]);
   }
 
   async function pickPhoto(): Promise<void> {

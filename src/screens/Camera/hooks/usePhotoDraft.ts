@@ -1,3 +1,4 @@
+import { removeCacheFiles } from '@/components/files/removeCacheFiles';
 import { PHOTO_FORMAT } from '@/config/images';
 import type { Instant } from '@/domain/entities';
 import { useAccount } from '@/hooks/useAccount';
@@ -29,7 +30,8 @@ export interface PhotoDraft extends StoredDraft {
 
 /** The free line and the unsaved shot of a part. Both survive a cleared cache and a restart. */
 export function usePhotoDraft(partId: string): PhotoDraft {
-  const { files, images, createId } = useServices();
+  const services = useServices();
+  const { files, images, createId } = services;
   const { context, fileTransfers } = useAccount();
   const key = `camera:${partId}`;
   const directory = `${fileTransfers.getAccountDirectory()}/camera/${partId}`;
@@ -50,6 +52,7 @@ export function usePhotoDraft(partId: string): PhotoDraft {
       const path = `${directory}/${createId()}.jpg`;
       await files.copyFromUri(image.uri, path);
       updateDraft({ shot: { ...origin, path, widthPx: image.width, heightPx: image.height } });
+      removeCacheFiles(services, [image.uri]);
     },
     async discardShot() {
       updateDraft({ shot: undefined });

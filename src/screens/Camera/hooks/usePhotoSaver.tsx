@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Board, getBoardPosition } from '@/components/camera/Board';
 import { useViewCapture } from '@/components/capture/useViewCapture';
 import { FileBatch } from '@/components/files/FileBatch';
+import { removeCacheFiles } from '@/components/files/removeCacheFiles';
 import { PHOTO_FORMAT, THUMBNAIL_FORMAT } from '@/config/images';
 import type { BoardCorner } from '@/domain/board';
 import type { BoardText, Part } from '@/domain/entities';
@@ -21,7 +22,8 @@ interface PhotoSaver {
 
 /** Turns the shot of `draft` into a photo of `part`. After a failure the shot remains. */
 export function usePhotoSaver(part: Part, draft: PhotoDraft): PhotoSaver {
-  const { files, images } = useServices();
+  const services = useServices();
+  const { files, images } = services;
   const account = useAccount();
   const { captureElement, captureHost } = useViewCapture();
 
@@ -62,6 +64,7 @@ export function usePhotoSaver(part: Part, draft: PhotoDraft): PhotoSaver {
       });
       draft.updateDraft({ shot: undefined });
     });
+    removeCacheFiles(services, board.isShown ? [uri, thumbnail.uri] : [thumbnail.uri]);
     await files.remove(shot.path);
   }
 

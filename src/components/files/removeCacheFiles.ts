@@ -1,0 +1,16 @@
+import type { Services } from '@/platform/services';
+
+/**
+ * Removes intermediate images, which take several MiB for each photo. A failure is only reported,
+ * because the system can also clear the cache.
+ */
+export function removeCacheFiles(
+  { files, reporter }: Pick<Services, 'files' | 'reporter'>,
+  uris: string[],
+): void {
+  for (const uri of uris) {
+    files
+      .removeCacheFile(uri)
+      .catch((error: unknown) => reporter.recordError(error, 'cache.remove'));
+  }
+}
