@@ -29,10 +29,10 @@ export function CaptureSurface({ ref, composition, onDisplay, onError }: Capture
   return (
     <View aria-hidden style={styles.offScreen}>
       <View ref={ref} collapsable={false} style={[styles.surface, size]}>
+        {/* Downscaling stays on, because Android crashes on drawing a bitmap of over 100 MiB. */}
         <Image
           source={{ uri: imageUri }}
           contentFit="fill"
-          allowDownscaling={false}
           cachePolicy="none"
           loading="eager"
           onDisplay={onDisplay}
