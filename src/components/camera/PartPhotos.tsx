@@ -14,8 +14,6 @@ import { spacing } from '@/theme/theme';
 import { ActionTile } from './ActionTile';
 import { PhotoTile } from './PhotoTile';
 
-export { ActionTile } from './ActionTile';
-
 interface PartPhotosProps {
   part: Part;
   isReadOnly: boolean;

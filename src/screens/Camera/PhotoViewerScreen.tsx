@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useElementSize } from '@/components/drawing/useElementSize';
 import { FilePlaceholder } from '@/components/files/FilePlaceholder';
@@ -21,7 +21,7 @@ import { useLanguage } from '@/i18n/LanguageProvider';
 import type { ScreenProps } from '@/navigation/stack';
 import { listPartPhotos, listPhotoFileKeys } from '@/repositories/photos';
 import { deleteRecord } from '@/repositories/records';
-import { sizes, spacing } from '@/theme/theme';
+import { colors, sizes, spacing } from '@/theme/theme';
 
 import { DarkHeader } from './components/DarkHeader';
 import { DarkScreen } from './components/DarkScreen';
@@ -106,13 +106,18 @@ interface PhotoCanvasProps {
 
 /** Shows the 800 px copy until the full photo is on the device. */
 function PhotoCanvas({ photo, label, onSwipe }: PhotoCanvasProps) {
+  const { t } = useTranslation();
   const [canvas, handleLayout] = useElementSize();
   const full = useFileUri({ fileKey: photo.fileKey, projectId: photo.projectId });
   const reduced = useFileUri({ fileKey: photo.thumbnailFileKey, projectId: photo.projectId });
   const file = full.status === 'ready' ? full : reduced;
   return (
     <View onLayout={handleLayout} style={styles.canvas}>
-      {file.status !== 'loading' && <FilePlaceholder state={file} />}
+      {file.status === 'loading' ? (
+        <ActivityIndicator color={colors.textInverse} aria-label={t('state.loading')} />
+      ) : (
+        <FilePlaceholder state={file} />
+      )}
       {file.status === 'ready' && canvas && (
         <ZoomablePhoto uri={file.uri} label={label} canvas={canvas} onSwipe={onSwipe} />
       )}
@@ -134,7 +139,7 @@ function UploadBadge({ photo }: { photo: Photo }) {
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: 'hidden' },
+  canvas: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   footer: {
     width: '100%',
     maxWidth: sizes.dialog,
