@@ -4,7 +4,7 @@ import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/processes';
 import { getFixturePath } from '../../test/fixturePaths';
 import { seedProject, type ProjectSeed } from '../../test/seedProject';
-import { getPhotoTile, openFirstPart, savePhoto } from '../support/media';
+import { getPhotoTile, openFirstPart, pressShutter, savePhoto } from '../support/media';
 import { expect, test } from '../support/test';
 
 const LONG_NAMES: ProjectSeed = {
@@ -31,7 +31,7 @@ test('camera and photo viewer', async ({ page, device, company, t, capture }) =>
   await device.getButton(t('camera.board.freeLine')).click();
   await capture('camera-free-line');
   await page.getByRole('button', { name: t('camera.board.phrase.beforeSampling') }).click();
-  await device.getButton(t('camera.shutter')).click();
+  await pressShutter(device, t);
   await expect(device.getButton(t('camera.retake'))).toBeVisible();
   await capture('camera-review');
   await savePhoto(device, t);
@@ -42,7 +42,7 @@ test('camera and photo viewer', async ({ page, device, company, t, capture }) =>
   await page.setViewportSize({ width: height, height: width });
   await capture('camera-rotated');
   await device.goOffline();
-  await device.getButton(t('camera.shutter')).click();
+  await pressShutter(device, t);
   await expect(device.getButton(t('camera.retake'))).toBeVisible();
   await capture('camera-rotated-review');
   await savePhoto(device, t);

@@ -56,12 +56,16 @@ export async function importDrawings(
   });
 }
 
-/** Opens the camera from the open part, saves one photo and returns to the part. */
-export async function takePhoto(device: Device, t: TFunction): Promise<void> {
-  await device.getButton(t('camera.photoTile')).click();
+export async function pressShutter(device: Device, t: TFunction): Promise<void> {
   // In a browser, expo-camera reports ready before its video has a frame to capture.
   await expect(device.page.locator('video')).toHaveJSProperty('readyState', VIDEO_HAS_ENOUGH_DATA);
   await device.getButton(t('camera.shutter')).click();
+}
+
+/** Opens the camera from the open part, saves one photo and returns to the part. */
+export async function takePhoto(device: Device, t: TFunction): Promise<void> {
+  await device.getButton(t('camera.photoTile')).click();
+  await pressShutter(device, t);
   await savePhoto(device, t);
   await device.getButton(t('action.close')).click();
 }
