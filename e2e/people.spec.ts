@@ -144,7 +144,7 @@ test('a new partner company’s invitee joins with a pasted code', async ({
   await device.getButton(/Use an invitation/).click();
   await fillField(device, 'Code', code.toLowerCase());
   await device.getButton('Continue').click();
-  await expect(device.getText('Partner B')).toBeVisible();
+  await expect(device.getText('Partner B · Partner')).toBeVisible();
   await fillField(device, 'Name', 'Test Invitee');
   await fillField(device, 'Password', invitee.password);
   await device.getButton('Create account').click();
