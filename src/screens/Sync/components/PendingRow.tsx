@@ -4,7 +4,7 @@ import { describeSubject, type PendingRecord } from '@/repositories/pendingWork'
 
 import { formatTime } from '../fieldText';
 import { useWording } from '../hooks/useWording';
-import { ENTITY_ICONS, formatRecordContext, formatRecordTitle, joinLabels } from '../recordLabels';
+import { ENTITY_ICONS, formatRecordContext, formatRecordTitle } from '../recordLabels';
 
 export function PendingRow({ record }: { record: PendingRecord }) {
   const wording = useWording();
@@ -15,10 +15,9 @@ export function PendingRow({ record }: { record: PendingRecord }) {
     <ListRow
       icon={ENTITY_ICONS[entity]}
       title={formatRecordTitle(t, entity, subject)}
-      subtitle={joinLabels([
-        formatRecordContext(t, entity, subject),
-        formatTime(wording, record.editedAt),
-      ])}
+      subtitle={[formatRecordContext(t, entity, subject), formatTime(wording, record.editedAt)]
+        .filter(Boolean)
+        .join('\n')}
       trailing={
         <Badge label={t(`sync.operation.${op}`)} tone={op === 'delete' ? 'danger' : 'neutral'} />
       }
