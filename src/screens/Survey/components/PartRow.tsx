@@ -63,7 +63,7 @@ export function PartRow({ part, onPress, onLongPress, isChecked, isHighlighted }
           {isUnplotted && (
             <>
               <Text variant="caption">·</Text>
-              <Text variant="caption" color={colors.danger}>
+              <Text variant="caption" color={colors.danger} style={styles.unplotted}>
                 {t('survey.unplotted')}
               </Text>
             </>
@@ -115,4 +115,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   location: { flex: 1 },
   material: { flexShrink: 1 },
+  unplotted: { flexShrink: 0 },
 });
