@@ -1,5 +1,6 @@
 """The server's dev entry: the production app, migrated, and open to the browser preview."""
 
+import gc
 import logging
 import os
 
@@ -59,4 +60,5 @@ def create_development_app() -> Flask:
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     verify_connection(app)
     migrate_database(app)
+    gc.freeze()  # As sekimap.wsgi does.
     return app
