@@ -32,8 +32,8 @@ export const drawings: Translation<typeof source> = {
   deleteMessage: '{{plots}}と{{shapes}}も、すべての端末から削除されます。',
   deleteUnusedMessage: 'マーカーや図形はありません。すべての端末から削除されます。',
   deleteForbidden: '協力会社は自分で追加した図面のみ削除できます',
-  plotCount_other: 'マーカー{{count}}個',
-  shapeCount_other: '図形{{count}}個',
+  plotCount_other: 'マーカー{{count, number}}件',
+  shapeCount_other: '図形{{count, number}}件',
   viewer: {
     showOriginal: '元のPDF',
     showPage: 'このページ',

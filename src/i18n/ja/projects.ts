@@ -28,9 +28,9 @@ export const projects: Translation<typeof source> = {
     partners: '協力会社',
     partnersHint: '案件に参加する会社',
     members: 'メンバー',
-    membersHint: '自社の利用者と権限',
+    membersHint: '自社のメンバーと権限',
     account: 'アカウント',
-    accountHint: '氏名・パスワード・言語・サインアウト',
+    accountHint: '氏名・パスワード・言語・ログアウト',
   },
   section: {
     project: '案件',

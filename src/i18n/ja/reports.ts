@@ -38,7 +38,7 @@ export const reports: Translation<typeof source> = {
     drawingCount_other: '図面 {{count, number}}枚',
     imageList: '{{first}}と{{second}}',
     unconfirmedTitle_other: '未確定の部位番号が{{count, number}}件あります',
-    unconfirmedMessage: '他の端末が同じ番号を使っていると、次の同期で番号が変わります。',
+    unconfirmedMessage: 'ほかの端末が同じ番号を使っていると、次の同期で番号が変わります。',
     lowStorageTitle: '空き容量が少なくなっています',
     lowStorageMessage:
       '端末の空き容量が200 MB未満です。帳票の作成には図面や写真のダウンロードが必要です。',
@@ -92,7 +92,7 @@ export const reports: Translation<typeof source> = {
     period: '{{from}} ～ {{to}}',
     openPeriod: '{{from}} ～',
     scope: '本書の対象範囲',
-    floorOnly: '{{floor}}のみ（他の階は含みません）',
+    floorOnly: '{{floor}}のみ（ほかの階は含みません）',
     company: '調査会社',
     surveyor: '調査者',
     qualifiedSurveyor: '{{displayName}}（資格者番号 {{qualificationNo}}）',
