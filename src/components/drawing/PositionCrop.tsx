@@ -48,6 +48,7 @@ export function PositionCrop({ drawing, rasterUri, plot }: PositionCropProps) {
             source={{ uri: rasterUri }}
             accessibilityLabel=""
             contentFit="fill"
+            cachePolicy="memory"
             style={[styles.raster, frame]}
           />
           <StaticMapLayers

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useViewCapture } from '@/components/capture/useViewCapture';
+import { removeCacheFiles } from '@/components/files/removeCacheFiles';
 import type { Drawing } from '@/domain/entities';
 import { fitDrawing, type Size } from '@/domain/viewport';
 import { useAccount } from '@/hooks/useAccount';
@@ -28,7 +29,8 @@ interface MapImageRenderer {
 
 export function useMapImage(): MapImageRenderer {
   const { context } = useAccount();
-  const { files } = useServices();
+  const services = useServices();
+  const { files } = services;
   const { captureElement, captureHost } = useViewCapture();
 
   async function renderMapImage(drawing: Drawing, rasterUri: string): Promise<MapImage> {
@@ -49,6 +51,7 @@ export function useMapImage(): MapImageRenderer {
       ),
     });
     await files.copyFromUri(uri, TEMPORARY_PATH);
+    removeCacheFiles(services, [uri]);
     try {
       return { bytes: await files.readBytes(TEMPORARY_PATH), width, height };
     } finally {
