@@ -51,9 +51,12 @@ export function chooseDrawing(
 
 /** Moves the parts of `floor` to the front and otherwise keeps the order. */
 export function sortByFloorFirst(parts: Part[], floor: string): Part[] {
+  // Comparing floors normalizes their text, which is too slow to repeat for thousands of parts.
+  const distinctFloors = [...new Set(parts.map((part) => part.floor))];
+  const spellings = distinctFloors.filter((candidate) => isSameFloor(candidate, floor));
   return [
-    ...parts.filter((part) => isSameFloor(part.floor, floor)),
-    ...parts.filter((part) => !isSameFloor(part.floor, floor)),
+    ...parts.filter((part) => spellings.includes(part.floor)),
+    ...parts.filter((part) => !spellings.includes(part.floor)),
   ];
 }
 
