@@ -68,6 +68,8 @@ export class PdfRenderer {
       disableAutoFetch: true,
       disableStream: true,
       isEvalSupported: false,
+      // Android's web view would use Chromium's decoder, which retains about 80 MiB a scanned page.
+      isImageDecoderSupported: false,
       useWorkerFetch: false,
       cMapUrl: `${DATA_URL}cmaps/`,
       standardFontDataUrl: `${DATA_URL}standard_fonts/`,
@@ -94,7 +96,8 @@ async function runCommand(
   if (command.type === 'countPages') return pdf.numPages;
   const page = await pdf.getPage(command.pageIndex + 1);
   const result = await (command.type === 'renderPage' ? renderPage(page, command) : readText(page));
-  page.cleanup();
+  // `page.cleanup` would leave the fonts and images that pdf.js caches for the whole document.
+  await pdf.cleanup();
   return result;
 }
 
