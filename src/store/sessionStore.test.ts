@@ -136,3 +136,12 @@ test('a new session of the same user keeps the account open', async () => {
   expect(store.getState().account).toBe(account);
   expect(account?.api.getTokens().accessToken).toBe(session.accessToken);
 });
+
+test('a new session of the same user reconnects the live updates with its token', async () => {
+  const session = fakeApi.sessions.logIn(company.admin);
+  const connect = jest.spyOn(services.liveUpdates, 'connect');
+
+  await store.getState().startSession(session);
+
+  expect(await connect.mock.lastCall?.[0].getAccessToken()).toBe(session.accessToken);
+});

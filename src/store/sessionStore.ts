@@ -99,8 +99,12 @@ export function createSessionStore(services: SessionServices): SessionStore {
         queueTransition(async () => {
           const { account } = get();
           const isSameUser = account?.context.user.id === session.user.id;
-          if (isSameUser) account.api.setTokens(session);
-          else if (account) await closeAccount({ status: 'restoring', expiredAccount: null });
+          if (isSameUser) {
+            account.api.setTokens(session);
+            account.sync.connectLiveUpdates();
+          } else if (account) {
+            await closeAccount({ status: 'restoring', expiredAccount: null });
+          }
           await cache.save(session);
           if (!isSameUser) await openSession(session);
         }),

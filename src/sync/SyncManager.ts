@@ -33,6 +33,7 @@ export class SyncManager {
   private readonly abortController = new AbortController();
   private readonly noticeListeners = new Set<(notice: SyncNotice) => void>();
   private unsubscribers: (() => void)[] = [];
+  private disconnectLiveUpdates: (() => void) | undefined;
   private isStarted = false;
   private isConnected = true;
   private failureCount = 0;
@@ -46,25 +47,33 @@ export class SyncManager {
 
   /** Subscribes to the automatic triggers and starts the first cycle. */
   start(): void {
-    const { services, context, api } = this.dependencies;
+    const { services, context } = this.dependencies;
     this.isStarted = true;
     this.unsubscribers = [
       services.network.subscribe((isConnected) => this.handleNetworkChange(isConnected)),
-      services.liveUpdates.connect({
-        getAccessToken: async () => api.getTokens().accessToken,
-        onChange: () => this.requestSync(),
-      }),
       context.transactions.subscribe((tables) => {
         if (tables.has('pendingChange')) this.handleQueueChange();
       }),
     ];
+    this.connectLiveUpdates();
     this.requestSync();
+  }
+
+  /** Replaces the connection. A socket belongs to the session that it connected with. */
+  connectLiveUpdates(): void {
+    const { services, api } = this.dependencies;
+    this.disconnectLiveUpdates?.();
+    this.disconnectLiveUpdates = services.liveUpdates.connect({
+      getAccessToken: async () => api.getTokens().accessToken,
+      onChange: () => this.requestSync(),
+    });
   }
 
   /** Ends the running cycle. A stopped manager cannot start again. */
   async stop(): Promise<void> {
     this.isStarted = false;
     this.unsubscribers.forEach((unsubscribe) => unsubscribe());
+    this.disconnectLiveUpdates?.();
     clearTimeout(this.debounceTimer);
     clearTimeout(this.nextCycleTimer);
     this.abortController.abort();

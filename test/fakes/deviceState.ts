@@ -19,7 +19,7 @@ export class FakeNetwork implements NetworkMonitor {
 export class FakeLiveUpdates implements LiveUpdates {
   private readonly listeners = new Set<() => void>();
 
-  connect({ onChange }: { onChange(): void }): () => void {
+  connect({ onChange }: Parameters<LiveUpdates['connect']>[0]): () => void {
     this.listeners.add(onChange);
     return () => this.listeners.delete(onChange);
   }
