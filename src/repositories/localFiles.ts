@@ -24,6 +24,11 @@ const getStatements = cacheStatements((database) => {
       .where(inArray(localFiles.state, ['pending', 'failed']))
       .orderBy(sql`rowid`)
       .prepare(),
+    selectWaiting: database
+      .select({ fileKey: localFiles.fileKey })
+      .from(localFiles)
+      .where(eq(localFiles.state, 'waiting'))
+      .prepare(),
     upsert: prepareUpsert(database, localFiles, [localFiles.fileKey]),
     delete: database.delete(localFiles).where(hasFileKey).prepare(),
   };
@@ -43,6 +48,11 @@ export function listLocalFiles(database: Database, projectId?: string): LocalFil
 /** Lists the files that the server expects and has not confirmed, oldest first. */
 export function listUploads(database: Database): LocalFile[] {
   return getStatements(database).selectUploads.all();
+}
+
+export function getWaitingFileKeys(database: Database): Set<string> {
+  const files = getStatements(database).selectWaiting.all();
+  return new Set(files.map(({ fileKey }) => fileKey));
 }
 
 /** Returns the combined state of one record's files. A file of another device counts as uploaded. */

@@ -13,6 +13,7 @@ import type { SyncNotice } from '../cycle';
 import { getSyncState, updateSyncState } from '../syncState';
 import { purgeProject, removeUnassignedClients } from './purge';
 import { finishRecovery, verifyRecord } from './recovery';
+import { resumeUploads } from './resumeUploads';
 
 /** Returns what the user should be told. */
 export function applyPage(context: RepositoryContext, page: PullPage): SyncNotice[] {
@@ -34,6 +35,7 @@ export function applyPage(context: RepositoryContext, page: PullPage): SyncNotic
     if (isRecovering) verifyRecord(context, { entity, entityId: id }, null);
     applyServerDeletion(context, { entity, entityId: id });
   }
+  resumeUploads(context, page);
 
   updateSyncState(context, { cursor: page.cursor });
   if (page.hasMore) return notices;

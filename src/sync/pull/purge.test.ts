@@ -92,3 +92,18 @@ test('a partner who is assigned again receives the whole project and can resend'
   expect(device.getRecord('client', client.id).name).toBe(client.name);
   expect(await office.getRecord('part', part.id)).toMatchObject({ notes: 'a day of work' });
 });
+
+test('a photo whose file was not confirmed is uploaded when its project returns', async () => {
+  const { device, office, part } = fixture;
+  const photo = await device.takePhoto(part);
+  const endOutage = device.intercept('/files', answerWithError(503, 'unavailable'));
+  await device.sync();
+  await setAssigned(false);
+  endOutage();
+  device.runtime.fileTransfers.uploads.clearBackoff();
+
+  await setAssigned(true);
+
+  expect((await office.downloadFile(photo.fileKey)).toString()).toBe(photo.fileKey);
+  expect(device.status).toMatchObject({ pendingCount: 0, notSentCount: 0 });
+});
