@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Part } from '@/domain/entities';
 import { listNotSentEntries, resendEntry } from '@/repositories/notSent';
 import { createRecord } from '@/repositories/records';
 
@@ -115,4 +118,66 @@ test('an interrupted recovery keeps the records and continues after a restart', 
   await device.sync();
 
   expect(listNotSentEntries(device.database)).toMatchObject([{ entityId: part.id, op: 'create' }]);
+});
+
+describe('a part that a colleague edits after the restore', () => {
+  /** The office's session has a cursor of the old epoch, so it cannot pull the version. */
+  async function editAsColleague(baseVersion: number, values: Partial<Part>): Promise<void> {
+    const { fakeApi, office, part } = fixture;
+    const change = {
+      entity: 'part',
+      entityId: part.id,
+      op: 'update',
+      payload: values,
+      baseVersion,
+    };
+    await office.http.post('/sync/push', { changes: [{ ...change, id: randomUUID() }] });
+    expect(fakeApi.state.getRecord('part', part.id)?.record).toMatchObject(values);
+  }
+
+  async function loseOwnEdit(): Promise<void> {
+    fixture.device.edit('part', fixture.part.id, { notes: 'after the backup' });
+    await fixture.device.sync();
+    restoreBackup();
+  }
+
+  test('conflicts with the resent own edit', async () => {
+    const { device } = fixture;
+    await loseOwnEdit();
+    await editAsColleague(1, { materialName: 'theirs' });
+    await device.sync();
+
+    resendEntry(device.context, listNotSentEntries(device.database)[0]!);
+    await device.sync();
+
+    expect(device.listConflicts()).toMatchObject([{ server: { materialName: 'theirs' } }]);
+  });
+
+  test('does not hide the lost own edit behind a higher version', async () => {
+    const { device } = fixture;
+    await loseOwnEdit();
+    await editAsColleague(1, { materialName: 'first' });
+    await editAsColleague(2, { materialName: 'second' });
+
+    await device.sync();
+
+    expect(listNotSentEntries(device.database)).toMatchObject([
+      { payload: { notes: 'after the backup' } },
+    ]);
+  });
+
+  test('conflicts with a queued edit of the lost version of that number', async () => {
+    const { device, part } = fixture;
+    await editAsColleague(1, { notes: 'lost' });
+    await device.sync();
+    device.edit('part', part.id, { notes: 'mine' });
+    restoreBackup();
+    await editAsColleague(1, { notes: 'theirs' });
+
+    await device.sync();
+
+    expect(device.listConflicts()).toMatchObject([
+      { mine: { notes: 'mine' }, server: { notes: 'theirs' } },
+    ]);
+  });
 });

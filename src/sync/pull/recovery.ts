@@ -24,7 +24,7 @@ import {
   suspendUploads,
 } from '@/repositories/replica/notSentEntries';
 import { getOwnVersions } from '@/repositories/replica/ownVersions';
-import { deleteChange, listRecordChanges } from '@/repositories/replica/queue';
+import { deleteChange, listRecordChanges, saveChange } from '@/repositories/replica/queue';
 import { getRow } from '@/repositories/replica/rows';
 
 import type { SyncNotice } from '../cycle';
@@ -75,21 +75,43 @@ export function verifyRecord(
   const isUnverified = getVerifyStatement(context.database).all({ entity, entityId }).length > 0;
   if (!isUnverified || !state || state.isDeleted || state.record.version === 0) return;
   const { record } = state;
-  if (!isOwnRecord(context, key, record)) return;
-  if (!serverRecord) return preserveRecord(context, entity, record, 'serverRestored');
+  if (serverRecord) verifyValues(context, key, record, serverRecord);
+  else if (isOwnRecord(context, key, record))
+    preserveRecord(context, entity, record, 'serverRestored');
+}
 
-  // Colleagues can have edited the restored record up to the same version number again.
-  if (serverRecord.version > record.version) return;
-  const payload = getChangedValues(entity, serverRecord, record);
+function verifyValues(
+  context: RepositoryContext,
+  key: RecordKey,
+  record: SyncedRecord,
+  serverRecord: SyncedRecord,
+): void {
+  const payload = getChangedValues(key.entity, serverRecord, record);
   if (Object.keys(payload).length === 0) return;
+
+  // Edits after the restore reuse version numbers, so a matching baseVersion proves nothing.
+  const conflictingVersion = serverRecord.version - 1;
+  for (const change of listRecordChanges(context.database, key)) {
+    if (change.baseVersion !== serverRecord.version) continue;
+    saveChange(context, { ...change, baseVersion: conflictingVersion });
+  }
+
+  // A higher version may or may not include this device's last write, so that write is kept.
+  const hasOwnValues =
+    serverRecord.version > record.version
+      ? getOwnVersions(context.database, key)?.version === record.version
+      : isOwnRecord(context, key, record);
+  if (!hasOwnValues) return;
+  const hasUnseenEdit =
+    serverRecord.version >= record.version || serverRecord.updatedAt > record.updatedAt;
   addNotSentEntry(
     context,
     {
       ...key,
-      projectId: getProjectId(entity, record),
+      projectId: getProjectId(key.entity, record),
       op: 'update',
       payload,
-      baseVersion: serverRecord.version,
+      baseVersion: hasUnseenEdit ? conflictingVersion : serverRecord.version,
       editedAt: record.updatedAt,
     },
     { reason: 'serverRestored' },
