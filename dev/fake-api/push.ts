@@ -168,7 +168,12 @@ export class FakePush {
     for (const [field, isViolated] of Object.entries(violations)) {
       if (isViolated) throw new FakeError(422, 'invalid', { fields: { [field]: 'is invalid' } });
     }
-    for (const [field, parentEntity] of Object.entries(PARENT_FIELDS[entity] ?? {})) {
+    const hasLinkedPart = entity === 'shape' && record.partId !== null;
+    const references = {
+      ...PARENT_FIELDS[entity],
+      ...(hasLinkedPart && { partId: 'part' as const }),
+    };
+    for (const [field, parentEntity] of Object.entries(references)) {
       const parent = this.state.getRecord(parentEntity, record[field]);
       if (
         parent?.ownerCompanyId !== ownerCompanyId ||

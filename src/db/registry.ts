@@ -154,15 +154,24 @@ export function listReferences(
   });
 }
 
-/** Lists the entities whose records a deleted `parentEntity` hides, with the referring field. */
-export function listChildRelations(
-  parentEntity: EntityName,
-): { entity: EntityName; field: string }[] {
+interface Relation {
+  entity: EntityName;
+  field: string;
+  isCascading: boolean;
+}
+
+/** Lists the entities that refer to `targetEntity`, with the referring field. */
+export function listRelations(targetEntity: EntityName): Relation[] {
   return ENTITY_NAMES.flatMap((entity) =>
     (getDefinition(entity).references ?? [])
-      .filter((reference) => reference.isCascading && reference.entity === parentEntity)
-      .map(({ field }) => ({ entity, field })),
+      .filter((reference) => reference.entity === targetEntity)
+      .map(({ field, isCascading = false }) => ({ entity, field, isCascading })),
   );
+}
+
+/** Lists the relations whose records a deleted `parentEntity` hides. */
+export function listChildRelations(parentEntity: EntityName): Relation[] {
+  return listRelations(parentEntity).filter(({ isCascading }) => isCascading);
 }
 
 export function listFileKeys(entity: EntityName, values: FieldValues): string[] {

@@ -1,4 +1,4 @@
-import type { Part, Photo } from '@/domain/entities';
+import type { Part, Photo, Shape } from '@/domain/entities';
 
 import { buildFields } from '../../test/factories';
 import { createSyncFixture, type SyncFixture } from '../../test/sync/createSyncFixture';
@@ -101,5 +101,37 @@ describe('a refused part with a photo', () => {
     await device.sync();
 
     expect(device.hasFile(photo.fileKey)).toBe(false);
+  });
+});
+
+describe('a shape that links a refused part', () => {
+  let fixture: SyncFixture;
+  let shape: Shape;
+
+  beforeEach(async () => {
+    fixture = await createSyncFixture();
+    const { context } = fixture.device;
+    const projectId = fixture.project.id;
+    const partFields = buildFields('part', { projectId, partNumber: 3, judgement: 'present' });
+    const partId = createRecord(context, 'part', partFields).id;
+    const drawingId = createRecord(context, 'drawing', buildFields('drawing', { projectId })).id;
+    shape = createRecord(context, 'shape', buildFields('shape', { projectId, drawingId, partId }));
+    await fixture.device.sync();
+  });
+
+  test('waits for the part', () => {
+    const { database } = fixture.device;
+
+    expect(canResend(database, listNotSentEntries(database)[1]!)).toBe(false);
+  });
+
+  test('is accepted without the link after the part is discarded', async () => {
+    const { device, office } = fixture;
+    discardEntry(device.context, listNotSentEntries(device.database)[0]!);
+
+    resendEntry(device.context, listNotSentEntries(device.database)[0]!);
+    await device.sync();
+
+    expect(await office.getRecord('shape', shape.id)).toMatchObject({ partId: null });
   });
 });

@@ -12,8 +12,25 @@ import { getRow } from './replica/rows';
 
 export { listNotSentEntries } from './replica/notSentEntries';
 
+/** Returns the id of the part that a shape links, if the device lacks that part. */
+function getMissingPartId(
+  database: Database,
+  { entity, payload }: NotSentEntry,
+): string | undefined {
+  const { partId } = payload;
+  if (entity !== 'shape' || typeof partId !== 'string') return undefined;
+  return getRow(database, { entity: 'part', entityId: partId }) ? undefined : partId;
+}
+
 /** False while the entry's project, part, drawing or record is not on the device. */
 export function canResend(database: Database, entry: NotSentEntry): boolean {
+  const missingPartId = getMissingPartId(database, entry);
+  const isWaitingForPart =
+    missingPartId !== undefined &&
+    listNotSentEntries(database).some(
+      ({ op, entityId }) => op === 'create' && entityId === missingPartId,
+    );
+  if (isWaitingForPart) return false;
   if (entry.op !== 'create') return getRow(database, entry) !== undefined;
   // A project's client can be replaced when the entry is fixed.
   if (entry.entity === 'project') return entry.reason !== 'purged';
@@ -49,7 +66,10 @@ export function resendEntry(
 }
 
 function enqueueEntry(context: RepositoryContext, entry: NotSentEntry): void {
-  const { entity, op, payload, baseVersion } = entry;
+  const { entity, op, baseVersion } = entry;
+  // The server refuses a link to a part that it never received, and a shape is valid without one.
+  const hasMissingPart = getMissingPartId(context.database, entry) !== undefined;
+  const payload = hasMissingPart ? { ...entry.payload, partId: null } : entry.payload;
   const row = getRow(context.database, entry);
   const record = op === 'create' ? buildNewRecord(context, entry, payload) : row;
   if (!record) throw new Error(`Cannot resend op ${op} of a ${entity} that is not on the device`);

@@ -78,6 +78,23 @@ test.each([
   expect(device.hasRecord('photo', photo.id)).toBe(true);
 });
 
+test('a shape is accepted although its part was deleted before it was sent', async () => {
+  const { device, office, project } = await createSyncFixture();
+  const { context } = device;
+  const projectId = project.id;
+  const part = createRecord(context, 'part', buildFields('part', { projectId, partNumber: 3 }));
+  const drawing = createRecord(context, 'drawing', buildFields('drawing', { projectId }));
+  const shapeFields = buildFields('shape', { projectId, drawingId: drawing.id, partId: part.id });
+  const shape = createRecord(context, 'shape', shapeFields);
+
+  deleteRecord(context, 'part', part);
+  await device.sync();
+
+  expect(await office.getRecord('shape', shape.id)).toMatchObject(shapeFields);
+  expect(device.hasRecord('part', part.id)).toBe(false);
+  expect(device.status).toMatchObject({ pendingCount: 0, notSentCount: 0 });
+});
+
 test('archiving a project keeps the unsent edits of its header', async () => {
   const { device, office, project } = await createSyncFixture('admin');
 

@@ -29,6 +29,19 @@ export function describeSyncContract(getProvisioner: GetProvisioner): void {
       part = await admin.api.createRecord('part', buildFields('part', { projectId: project.id }));
     });
 
+    it('refuses a shape that links an unknown part', async () => {
+      const projectId = project.id;
+      const drawing = await admin.api.createRecord(
+        'drawing',
+        buildFields('drawing', { projectId }),
+      );
+      const fields = { projectId, drawingId: drawing.id, partId: randomUUID() };
+
+      const [result] = await pushChanges(admin, buildCreate('shape', fields));
+
+      expect(result).toMatchObject({ status: 'invalid', error: { code: 'invalid_reference' } });
+    });
+
     function createPhoto(): Promise<Photo> {
       return admin.api.createRecord(
         'photo',

@@ -132,7 +132,7 @@ export class SimulatedUser {
     const fieldsByEntity: Partial<Record<EntityName, FieldValues>> = {
       part: { partNumber: getNextPartNumber(database, projectId) },
       plot: { partId: part?.id, drawingId },
-      shape: { drawingId, kind: 'text', points: [[0.5, 0.5]] },
+      shape: { drawingId, partId: part?.id ?? null, kind: 'text', points: [[0.5, 0.5]] },
       sample: { sampleId },
     };
     const fields = fieldsByEntity[entity] ?? {};

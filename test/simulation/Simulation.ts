@@ -183,7 +183,9 @@ export class Simulation {
 
   private async expectNoLoss(recordsByEntity: Map<EntityName, FieldValues[]>): Promise<void> {
     const notSentPayloads = this.participants.flatMap(({ device }) => {
-      const payloads = listNotSentEntries(device.database).map(({ payload }) => payload);
+      const entries = listNotSentEntries(device.database);
+      expect(entries.filter(({ reason }) => reason === 'invalid')).toEqual([]);
+      const payloads = entries.map(({ payload }) => payload);
       const photoKeys = payloads
         .filter(({ takenAt }) => takenAt)
         .map(({ fileKey }) => String(fileKey));

@@ -13,6 +13,7 @@ import {
 } from './localView';
 import { advanceVersion, getOwnVersions } from './ownVersions';
 import { deleteChange, listRecordChanges, saveChange } from './queue';
+import { isLinked } from './rows';
 
 /**
  * Queues `edit` and updates the record's row, inside the open transaction. `record` is the record
@@ -39,7 +40,7 @@ export function enqueueEdit(
     editedAt: context.clock.now().toISOString(),
   };
 
-  if (lastChange?.state !== 'queued' || !isMergeable(lastChange, nextEdit)) {
+  if (lastChange?.state !== 'queued' || !isMergeable(context, lastChange, nextEdit)) {
     saveChange(context, { ...metadata, ...nextEdit, id: context.createId() });
   } else if (lastChange.op === 'create' && nextEdit.op === 'delete') {
     // The record never left the device, and so neither did its children.
@@ -77,10 +78,11 @@ function followOwnWrites(
 }
 
 /** A delete can be refused, and archiving keeps the project, so neither replaces an update. */
-function isMergeable(change: PendingChange, edit: Edit): boolean {
+function isMergeable({ database }: RepositoryContext, change: PendingChange, edit: Edit): boolean {
   if (change.op === 'restore') return false;
   if (change.entity === 'project') return edit.op === 'update' && change.op !== 'delete';
-  return edit.op !== 'delete' || change.op === 'create';
+  // The server refuses a link to a record that it never received.
+  return edit.op !== 'delete' || (change.op === 'create' && !isLinked(database, change));
 }
 
 function mergeEdits(first: Edit, second: Edit): Edit {

@@ -1,8 +1,9 @@
 /** Reads and writes of the entity tables that bypass the queue. Writes need an open transaction. */
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { prepareBulkSelect } from '@/db/bulkSelect';
 import type { Database } from '@/db/database';
-import { getColumn, getDefinition, listChildRelations } from '@/db/registry';
+import { getColumn, getDefinition, listChildRelations, listRelations } from '@/db/registry';
 import { cacheStatements, prepareUpsert } from '@/db/statements';
 import type { RecordKey, SyncedRecord } from '@/domain/changes';
 import type { EntityName } from '@/domain/entities';
@@ -14,11 +15,12 @@ function prepareEntityStatements(database: Database, entity: EntityName) {
   const { table } = getDefinition(entity);
   const idColumn = getColumn(entity, 'id');
   const selectBy = (field: string) =>
-    database
-      .select()
-      .from(table)
-      .where(eq(getColumn(entity, field), sql.placeholder('value')))
-      .prepare();
+    prepareBulkSelect<SyncedRecord>(
+      database,
+      table,
+      getTableColumns(table),
+      eq(getColumn(entity, field), sql.placeholder('value')),
+    );
   const selects = new Map<string, ReturnType<typeof selectBy>>();
   return {
     getSelect(field: string) {
@@ -48,7 +50,7 @@ export function listRows(
   field: string,
   value: string,
 ): SyncedRecord[] {
-  return getStatements(database, entity).getSelect(field).all({ value }) as SyncedRecord[];
+  return getStatements(database, entity).getSelect(field).all({ value });
 }
 
 export function getRow(database: Database, key: RecordKey): SyncedRecord | undefined {
@@ -59,6 +61,14 @@ export function getRow(database: Database, key: RecordKey): SyncedRecord | undef
 export function listChildKeys(database: Database, parent: RecordKey): RecordKey[] {
   return listChildRelations(parent.entity).flatMap(({ entity, field }) =>
     listRows(database, entity, field, parent.entityId).map(({ id }) => ({ entity, entityId: id })),
+  );
+}
+
+/** True when a record that outlives a delete of `target` refers to it, as a shape to its part. */
+export function isLinked(database: Database, target: RecordKey): boolean {
+  return listRelations(target.entity).some(
+    ({ entity, field, isCascading }) =>
+      !isCascading && listRows(database, entity, field, target.entityId).length > 0,
   );
 }
 
