@@ -13,7 +13,9 @@ const email = z
   .string()
   .transform((value) => value.normalize('NFKC').trim())
   .pipe(z.string().min(1, 'validation.required').max(MAX_EMAIL_LENGTH, 'auth.validation.email'))
-  .pipe(z.email({ pattern: z.regexes.html5Email, error: 'auth.validation.email' }));
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: 'auth.validation.email' }))
+  // HTML allows a domain without a dot, which the server refuses.
+  .refine((value) => /@.+\./.test(value), 'auth.validation.email');
 
 const existingPassword = z
   .string()
