@@ -5,7 +5,7 @@ import type { Services } from '@/platform/services';
 
 import { createAccountRuntime, type AccountRuntime, type AccountServices } from './accountRuntime';
 
-export function getDatabaseName(userId: string): string {
+function getDatabaseName(userId: string): string {
   return `account-${userId}.db`;
 }
 

@@ -68,7 +68,7 @@ export function markEntriesPurged(context: RepositoryContext, projectId: string)
 }
 
 /** Combines consecutive changes of one record. Returns undefined when they cancel out. */
-export function combineChanges(changes: UnsentEdit[]): UnsentEdit | undefined {
+function combineChanges(changes: UnsentEdit[]): UnsentEdit | undefined {
   const [first] = changes;
   const last = changes.at(-1);
   if (!first || !last) return undefined;

@@ -6,7 +6,7 @@ import { getBaseRecord } from './baseRecords';
 import { getRow } from './rows';
 
 /** Finds a record whether it is visible or hidden. */
-export function findRecord(database: Database, key: RecordKey): SyncedRecord | undefined {
+function findRecord(database: Database, key: RecordKey): SyncedRecord | undefined {
   return getRow(database, key) ?? getBaseRecord(database, key)?.record;
 }
 
