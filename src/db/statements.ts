@@ -18,16 +18,22 @@ export function cacheStatements<Statements>(
   };
 }
 
+function isStoredAsIs({ dataType }: SQLiteColumn): boolean {
+  return dataType === 'string' || dataType === 'number';
+}
+
 /** Prepares an upsert whose parameters are named after the columns of `table`. */
 export function prepareUpsert(
   database: Database,
   table: SQLiteTable,
   keyColumns: SQLiteColumn[],
 ): { run(row: object): unknown } {
-  const values: Record<string, Placeholder> = {};
+  const values: Record<string, Placeholder | SQL> = {};
   const set: Record<string, SQL> = {};
   for (const [name, column] of Object.entries(getTableColumns(table))) {
-    values[name] = sql.placeholder(name);
+    const placeholder = sql.placeholder(name);
+    // Inside `sql`, a placeholder bypasses the column's encoder and is bound several times faster.
+    values[name] = isStoredAsIs(column) ? sql`${placeholder}` : placeholder;
     if (!keyColumns.includes(column)) set[name] = sql`excluded.${sql.identifier(column.name)}`;
   }
   const statement = database

@@ -1,9 +1,7 @@
-/**
- * The lean rows of the survey lists. Each statement returns one JSON text, because crossing from
- * SQLite to JavaScript once per cell takes several times as long for thousands of parts.
- */
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+/** The lean rows of the survey lists. */
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
+import { prepareBulkSelect, type BulkSelect } from '@/db/bulkSelect';
 import type { Database } from '@/db/database';
 import { parts, photos, plots } from '@/db/schema';
 import { cacheStatements } from '@/db/statements';
@@ -13,65 +11,48 @@ import { sortByPlanOrder } from '@/domain/planOrder';
 /** The tables that a `PartSummary` is read from. */
 export const PART_SUMMARY_TABLES = ['part', 'photo', 'plot'] as const;
 
-function prepareJsonList(
-  database: Database,
-  table: typeof parts | typeof photos | typeof plots,
-  element: SQL,
-  condition?: SQL,
-) {
-  return database
-    .select({ json: sql<string>`json_group_array(${element})` })
-    .from(table)
-    .where(and(eq(table.projectId, sql.placeholder('projectId')), condition))
-    .prepare();
-}
-
-type JsonListStatement = ReturnType<typeof prepareJsonList>;
+type PartIdSelect = BulkSelect<{ partId: string }>;
 
 const getStatements = cacheStatements((database) => {
-  const columns = SUMMARY_FIELDS.map((field) => parts[field]);
-  const summary = sql`json_array(${sql.join(columns, sql`, `)})`;
+  const projectId = sql.placeholder('projectId');
+  const isInProject = eq(parts.projectId, projectId);
+  const columns = Object.fromEntries(SUMMARY_FIELDS.map((field) => [field, parts[field]]));
+  const selectPartIds = (table: typeof photos | typeof plots): PartIdSelect =>
+    prepareBulkSelect(database, table, { partId: table.partId }, eq(table.projectId, projectId));
   return {
-    allParts: prepareJsonList(database, parts, summary),
-    sampledParts: prepareJsonList(database, parts, summary, isNotNull(parts.sampleId)),
-    photoPartIds: prepareJsonList(database, photos, sql`${photos.partId}`),
-    plotPartIds: prepareJsonList(database, plots, sql`${plots.partId}`),
+    allParts: prepareBulkSelect<PartSummary>(database, parts, columns, isInProject),
+    sampledParts: prepareBulkSelect<PartSummary>(
+      database,
+      parts,
+      columns,
+      and(isInProject, isNotNull(parts.sampleId)),
+    ),
+    photoPartIds: selectPartIds(photos),
+    plotPartIds: selectPartIds(plots),
   };
 });
 
-function readJsonList<Element>(statement: JsonListStatement, projectId: string): Element[] {
-  return JSON.parse(statement.get({ projectId })?.json ?? '[]') as Element[];
-}
-
-function countByPartId(statement: JsonListStatement, projectId: string): Map<string, number> {
+function countByPartId(statement: PartIdSelect, projectId: string): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const partId of readJsonList<string>(statement, projectId)) {
+  for (const { partId } of statement.all({ projectId })) {
     counts.set(partId, (counts.get(partId) ?? 0) + 1);
   }
   return counts;
 }
 
-/** `values` are in the order of `SUMMARY_FIELDS`. */
-function toSummaryFields(values: unknown[]): PartSummary {
-  const summary: Partial<Record<keyof PartSummary, unknown>> = {};
-  SUMMARY_FIELDS.forEach((field, index) => (summary[field] = values[index]));
-  return summary as PartSummary;
-}
-
 function readSummaries(
   database: Database,
-  statement: JsonListStatement,
+  statement: BulkSelect<PartSummary>,
   projectId: string,
 ): PartSummary[] {
   const { photoPartIds, plotPartIds } = getStatements(database);
   const photoCounts = countByPartId(photoPartIds, projectId);
   const plotCounts = countByPartId(plotPartIds, projectId);
-  const summaries = readJsonList<unknown[]>(statement, projectId).map((values) => {
-    const summary = toSummaryFields(values);
+  const summaries = statement.all({ projectId });
+  for (const summary of summaries) {
     summary.photoCount = photoCounts.get(summary.id) ?? 0;
     summary.plotCount = plotCounts.get(summary.id) ?? 0;
-    return summary;
-  });
+  }
   return sortByPlanOrder(summaries);
 }
 

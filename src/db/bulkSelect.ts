@@ -1,0 +1,48 @@
+/**
+ * Selects many rows as one JSON text. Crossing from SQLite to JavaScript once per cell, and
+ * Drizzle's mapping of each cell, take several times as long.
+ */
+import { sql, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Database } from './database';
+
+export interface BulkSelect<Row> {
+  /** The order of the rows is unspecified. */
+  all(parameters: Record<string, unknown>): Row[];
+}
+
+/** The JSON functions of older SQLite versions round a real to 15 digits. `quote` is exact. */
+function toJsonValue(column: SQLiteColumn): SQL | SQLiteColumn {
+  return column.getSQLType() === 'real' ? sql`json(nullif(quote(${column}), 'NULL'))` : column;
+}
+
+/** Prepares a select whose rows have the keys of `selection`. */
+export function prepareBulkSelect<Row>(
+  database: Database,
+  table: SQLiteTable,
+  selection: Record<string, SQLiteColumn>,
+  condition: SQL | undefined,
+): BulkSelect<Row> {
+  const names = Object.keys(selection);
+  const columns = Object.values(selection);
+  const jsonRow = sql`json_array(${sql.join(columns.map(toJsonValue), sql`, `)})`;
+  const statement = database
+    .select({ json: sql<string>`json_group_array(${jsonRow})` })
+    .from(table)
+    .where(condition)
+    .prepare();
+
+  function toRow(values: unknown[]): Row {
+    const row: Record<string, unknown> = {};
+    values.forEach((value, index) => {
+      row[names[index]!] = value === null ? null : columns[index]!.mapFromDriverValue(value);
+    });
+    return row as Row;
+  }
+
+  return {
+    all: (parameters) =>
+      (JSON.parse(statement.get(parameters)?.json ?? '[]') as unknown[][]).map(toRow),
+  };
+}
