@@ -9,7 +9,7 @@ import {
   type SyncFixture,
 } from '../../../test/sync/createSyncFixture';
 import { STALL_TIMEOUT_MS } from './transfer';
-import { FIRST_BACKOFF_MS, MAX_RETRY_COUNT } from './UploadQueue';
+import { FIRST_BACKOFF_MS, MAX_RETRY_COUNT, OUTAGE_RETRY_INTERVAL_MS } from './UploadQueue';
 
 const TOTAL_BACKOFF_MS = FIRST_BACKOFF_MS * (2 ** MAX_RETRY_COUNT - 1);
 
@@ -119,6 +119,34 @@ test('a manual retry uploads a failed photo', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(getPhotoFile()?.state).toBe('uploaded');
+});
+
+test.each([
+  ['a full volume', answerWithError(507, 'storage_full')],
+  ['a stopped server behind a proxy', () => ({ status: 502, body: 'Bad Gateway' })],
+])('an upload that failed on %s resumes when the server recovers', async (_name, interceptor) => {
+  const { device } = fixture;
+  const repairServer = device.intercept('/files', interceptor);
+  await device.sync();
+  await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS * 2);
+  expect(getPhotoFile()?.state).toBe('failed');
+
+  repairServer();
+  await jest.advanceTimersByTimeAsync(OUTAGE_RETRY_INTERVAL_MS);
+
+  expect(device.status.pendingCount).toBe(0);
+});
+
+test('during an outage, one failed upload is tried in each interval', async () => {
+  const { device } = fixture;
+  device.intercept('/files', answerWithError(507, 'storage_full'));
+  await device.sync();
+  await jest.advanceTimersByTimeAsync(TOTAL_BACKOFF_MS * 2);
+  device.requests.length = 0;
+
+  await jest.advanceTimersByTimeAsync(OUTAGE_RETRY_INTERVAL_MS * 3);
+
+  expect(device.countRequests('/files')).toBe(3);
 });
 
 test('time spent offline uses no attempts', async () => {
