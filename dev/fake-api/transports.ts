@@ -48,7 +48,8 @@ export function createHttpAdapter(handleRequest: RequestHandler): AxiosAdapter {
       throw AxiosError.from(cause, AxiosError.ERR_NETWORK, config);
     });
     const { status } = result;
-    const response = { status, statusText: '', data: serializeBody(result), headers: {}, config };
+    const headers = { date: new Date().toUTCString() };
+    const response = { status, statusText: '', data: serializeBody(result), headers, config };
     if (!config.validateStatus || config.validateStatus(status)) return response;
     throw new AxiosError(
       `Status ${status}`,

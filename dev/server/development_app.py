@@ -55,7 +55,7 @@ def create_development_app() -> Flask:
     app = create_app_with_local_services()
     app.config["PROVISIONING_TOKEN"] = os.environ["PROVISIONING_TOKEN"]
     app.register_blueprint(provisioning.blueprint)
-    CORS(app, origins=LOOPBACK_ORIGIN_PATTERN, max_age=600)
+    CORS(app, origins=LOOPBACK_ORIGIN_PATTERN, max_age=600, expose_headers=["Date"])
     # The app logs each request itself.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     verify_connection(app)

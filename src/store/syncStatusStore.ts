@@ -13,6 +13,8 @@ export interface SyncStatus extends QueueCounts {
   /** Null until the first pull has finished, so an empty list can still be loading. */
   lastSyncedAt: Instant | null;
   failure: SyncFailure | null;
+  /** True while the device's date differs from the server's. Sync works regardless. */
+  isClockWrong: boolean;
   /** The fraction done of each running upload and download, by file key. */
   transferProgress: Readonly<Record<string, number>>;
 }
@@ -27,6 +29,7 @@ export function createSyncStatusStore(
     isOnline: true,
     isSyncing: false,
     failure: null,
+    isClockWrong: false,
     transferProgress: {},
   }));
 }

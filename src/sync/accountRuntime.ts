@@ -10,6 +10,7 @@ import { getUser, storeUser } from '@/repositories/directory';
 import { getQueueCounts, PENDING_TABLES } from '@/repositories/pendingCounts';
 import { createSyncStatusStore, type SyncStatusStore } from '@/store/syncStatusStore';
 
+import { watchClock } from './clockCheck';
 import { FileTransfers } from './files/FileTransfers';
 import { SyncManager } from './SyncManager';
 import { getSyncState } from './syncState';
@@ -63,6 +64,8 @@ export function createAccountRuntime(
     ...getQueueCounts(database),
     lastSyncedAt: getSyncState(database).lastSyncedAt ?? null,
   });
+
+  watchClock(api.http, clock, status);
 
   context.transactions.subscribe((tables) => {
     if (PENDING_TABLES.some((table) => tables.has(table)))

@@ -23,6 +23,16 @@ describe.each([
     jest.spyOn(Date, 'now').mockImplementation(() => readSystemTime() + offsetMs);
   });
 
+  test('the device reports its clock until it is corrected', async () => {
+    const { device } = await createFaultFixture(deployment);
+    expect(device.status.isClockWrong).toBe(true);
+
+    jest.restoreAllMocks();
+    await device.sync();
+
+    expect(device.status.isClockWrong).toBe(false);
+  });
+
   test('a photo is sent, and its record takes the time of the server', async () => {
     const { device, office, part } = await createFaultFixture(deployment);
 

@@ -6,6 +6,9 @@ export const sync = {
   upToDateMessage: 'All your work is on the server. New entries sync by themselves.',
   offlineTitle: 'You are offline',
   offlineMessage: 'Your work is saved on this device and is sent when the connection returns.',
+  wrongClockTitle: 'This device’s date is wrong',
+  wrongClockMessage:
+    'Correct it in the device’s settings. Until then, new photos and findings carry the wrong date.',
   failure: {
     server: {
       title: 'The server has a problem',

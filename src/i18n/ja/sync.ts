@@ -9,6 +9,9 @@ export const sync: Translation<typeof source> = {
   upToDateMessage: '入力内容はサーバーに保存済みです。新しい入力も自動で同期します。',
   offlineTitle: 'オフラインです',
   offlineMessage: '入力内容はこの端末に保存されています。接続が戻ると自動で送信します。',
+  wrongClockTitle: '端末の日付がずれています',
+  wrongClockMessage:
+    '端末の設定で日付を修正してください。修正するまで、写真や調査結果に誤った日付が記録されます。',
   failure: {
     server: {
       title: 'サーバーで問題が発生しています',

@@ -133,6 +133,17 @@ test('discarding a refused edit asks first', async () => {
   expect(await screen.findByText(t('sync.upToDateTitle'))).toBeOnTheScreen();
 });
 
+test('a wrong date on the device is explained', async () => {
+  const app = await renderWithPart();
+  app.services.clock.setTime('2020-01-01');
+
+  await app.notifyChange();
+  await screen.findByText(t('sync.wrongClockTitle'));
+  await openSyncDetails();
+
+  expect(await screen.findByText(t('sync.wrongClockMessage'))).toBeOnTheScreen();
+});
+
 test('returning to the foreground starts a sync', async () => {
   const app = await renderWithPart();
   await app.api.updateRecord('project', app.seeded.project.id, { name: 'Annex' });

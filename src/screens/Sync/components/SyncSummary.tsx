@@ -13,6 +13,7 @@ export function SyncSummary() {
   const navigation = useNavigation();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const failure = useSyncStatus((status) => status.failure);
+  const isClockWrong = useSyncStatus((status) => status.isClockWrong);
   const conflictCount = useSyncStatus((status) => status.conflictCount);
   const isUpToDate = useSyncStatus((status) => status.pendingCount + status.notSentCount === 0);
 
@@ -30,6 +31,14 @@ export function SyncSummary() {
           tone="danger"
           title={t(`sync.failure.${failure}.title`)}
           message={t(`sync.failure.${failure}.message`)}
+        />
+      )}
+      {isClockWrong && (
+        <Notice
+          tone="warning"
+          icon="clock"
+          title={t('sync.wrongClockTitle')}
+          message={t('sync.wrongClockMessage')}
         />
       )}
       {conflictCount > 0 && (

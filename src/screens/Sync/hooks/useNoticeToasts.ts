@@ -77,11 +77,15 @@ export function useNoticeToasts(): void {
   const showUploadFailure = useEffectEvent(() =>
     showWarning(t('sync.notice.uploadFailed'), { hasNotSent: false, id: 'uploadFailed' }),
   );
+  const showWrongClock = useEffectEvent(() =>
+    showWarning(t('sync.wrongClockTitle'), { hasNotSent: false, id: 'wrongClock' }),
+  );
   const showStorageFull = useEffectEvent(() => showOutcome('failed'));
   useEffect(
     () =>
       status.subscribe((current, previous) => {
         if (current.failedUploadCount > previous.failedUploadCount) showUploadFailure();
+        if (current.isClockWrong && !previous.isClockWrong) showWrongClock();
         if (current.failure === 'storageFull' && previous.failure !== 'storageFull')
           showStorageFull();
       }),
