@@ -8,3 +8,12 @@ textarea {
   scrollbar-width: none;
   -webkit-tap-highlight-color: transparent;
 }
+
+/*
+ * On a phone, a covered screen or tab keeps its layout. Under the navigator's `display: none`, a list would
+ * measure each row as 0 px high and render all of them.
+ */
+[style*='display: none']:is([aria-hidden='true'], :has(> [aria-hidden='true'])) {
+  display: flex !important;
+  visibility: hidden;
+}
