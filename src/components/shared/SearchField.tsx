@@ -11,6 +11,7 @@ import {
   typography,
 } from '@/theme/theme';
 
+import { useInputText } from './form/useInputText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -32,6 +33,7 @@ export function SearchField({
   style,
 }: SearchFieldProps) {
   const { t } = useTranslation();
+  const inputText = useInputText(value, onChange);
   return (
     <View style={[styles.field, isOnSurface && styles.onSurface, style]}>
       <Icon name="search" size={18} color={colors.textSecondary} />
@@ -40,8 +42,7 @@ export function SearchField({
         aria-label={placeholder}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
-        value={value}
-        onChangeText={onChange}
+        {...inputText}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -5,6 +5,7 @@ import { colors, fontFamily, MAX_FONT_SCALE, sizes, spacing, typography } from '
 
 import { Icon, type IconName } from '../Icon';
 import { FieldFrame, fieldStyles, type FieldProps } from './FieldFrame';
+import { useInputText } from './useInputText';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'style' | 'onChange' | 'value'> {
@@ -26,6 +27,7 @@ export function TextField({
   isOptional,
   disabled,
   style,
+  value,
   onChange,
   icon,
   accessory,
@@ -36,6 +38,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const inputText = useInputText(value, onChange);
   return (
     <FieldFrame {...{ label, name, error, hint, isOptional, style }}>
       <View
@@ -52,7 +55,7 @@ export function TextField({
           readOnly={disabled}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          onChangeText={onChange}
+          {...inputText}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
