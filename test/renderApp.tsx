@@ -45,6 +45,8 @@ export interface RenderedApp<Seeded> extends SeedContext {
   setOnline(isOnline: boolean): Promise<void>;
   /** Sends the live update that makes the app pull what `api` has changed. */
   notifyChange(): Promise<void>;
+  /** Resizes the window to a tablet's or a phone's, as a rotation or a split screen does. */
+  resizeWindow(device: 'phone' | 'tablet'): Promise<void>;
   /** Unmounts the app and mounts it again on the same database and files. */
   restart(): Promise<void>;
 }
@@ -101,6 +103,10 @@ export async function renderApp<Seeded = undefined>(
     seeded,
     setOnline: (isOnline) => act(async () => services.network.setConnected(isOnline)),
     notifyChange: () => act(async () => services.liveUpdates.emitChange()),
+    resizeWindow: (device) =>
+      act(async () =>
+        Dimensions.set({ window: device === 'tablet' ? TABLET_WINDOW : PHONE_WINDOW }),
+      ),
     async restart() {
       await screen.unmountAsync();
       await mountApp();

@@ -26,3 +26,7 @@ test.each([
 ])('the name after %s, given %j, is "%s"', (name, usedNames, expected) => {
   expect(proposeNextName(name, usedNames)).toBe(expected);
 });
+
+test('names that differ only in character width are one name', () => {
+  expect(splitNames('会議室1、会議室１')).toEqual(['会議室1']);
+});

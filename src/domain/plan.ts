@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Part } from './entities';
 import { requiredName } from './fieldSchemas';
+import { groupBy } from './groupBy';
 import { MAX_NAME_LENGTH, MAX_PROJECT_PART_COUNT, MAX_SAMPLE_COUNT } from './limits';
 import { normalizeText } from './text';
 
@@ -30,6 +31,29 @@ export function getPlannedPartKey({
   materialCategory,
 }: PlannedPart): string {
   return normalizeText([floor, room, location, materialCategory].join('\n'));
+}
+
+/**
+ * Spells each floor and room as `existingParts`, or an earlier entry of `plannedParts`, does.
+ * Otherwise `１Ｆ` from a Japanese keyboard would start a second floor beside `1F`.
+ */
+export function unifyRoomNames(
+  existingParts: PlannedPart[],
+  plannedParts: PlannedPart[],
+): PlannedPart[] {
+  const spellings = new Map<string, string>();
+  function getSpelling(name: string, scope = ''): string {
+    const key = `${scope}\n${normalizeText(name)}`;
+    const spelling = spellings.get(key) ?? name;
+    spellings.set(key, spelling);
+    return spelling;
+  }
+  return [...existingParts, ...plannedParts]
+    .map((part) => {
+      const floor = getSpelling(part.floor);
+      return { ...part, floor, room: getSpelling(part.room, floor) };
+    })
+    .slice(existingParts.length);
 }
 
 export function isWithinPartLimit(existingCount: number, addedCount: number): boolean {
@@ -63,7 +87,9 @@ export function splitNames(text: string): string[] {
     .replaceAll('\0', '')
     .split(/[\n,、，]/)
     .map((name) => name.trim());
-  return [...new Set(names.filter(Boolean))];
+  return [...groupBy(names.filter(Boolean), normalizeText).values()].flatMap((spellings) =>
+    spellings.slice(0, 1),
+  );
 }
 
 export const nameListSchema = z

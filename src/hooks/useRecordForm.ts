@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -51,11 +51,15 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
 }: RecordFormOptions<Subject, Values, Output>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { context } = useAccount();
   const { reporter } = useServices();
   const scroller = useFieldScroller();
 
-  const [draft] = useState(() => getDraft<Draft<Subject, Values>>(context.database, draftKey));
+  const readDraft = () => getDraft<Draft<Subject, Values>>(context.database, draftKey);
+  const [draft] = useState(readDraft);
+  /** The draft that this form last read or wrote. */
+  const ownDraft = useRef(draft);
   const [initialBaseline] = useState(
     () => draft?.baseline ?? { record, values: getValues(record) },
   );
@@ -79,10 +83,11 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
   const storeDraft = useEffectEvent(() => {
     const isChanged = hasChanges();
     setIsDirty(isChanged);
+    const next = isChanged ? { baseline: baseline.current, values: form.getValues() } : undefined;
     try {
-      if (isChanged)
-        saveDraft(context, draftKey, { baseline: baseline.current, values: form.getValues() });
-      else deleteDraft(context, draftKey);
+      if (next) saveDraft(context, draftKey, next);
+      else if (ownDraft.current) deleteDraft(context, draftKey);
+      ownDraft.current = next;
     } catch (error) {
       reporter.recordError(error, 'form.draft');
       toast.error(t('form.draftFailed'), { id: 'draftFailed' });
@@ -93,8 +98,22 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
     [form],
   );
 
-  const announceDraft = useEffectEvent(() => draft && toast.info(t('form.draftRestored')));
-  useEffect(() => void announceDraft(), []);
+  const announceDraft = useEffectEvent(() => {
+    if (draft && isFocused) toast.info(t('form.draftRestored'));
+  });
+  useEffect(() => announceDraft(), []);
+
+  // A second form with this `draftKey`, on a screen above, can save, discard or change the draft.
+  const followDraft = useEffectEvent(() => {
+    const stored = readDraft();
+    if (JSON.stringify(stored) === JSON.stringify(ownDraft.current)) return;
+    if (!stored) return fillFrom(record);
+    baseline.current = stored.baseline;
+    form.reset(stored.values);
+  });
+  useEffect(() => {
+    if (isFocused) followDraft();
+  }, [isFocused]);
 
   const followRecord = useEffectEvent(() => {
     if (record && !hasChanges() && !isEqualValue(record, baseline.current.record)) fillFrom(record);

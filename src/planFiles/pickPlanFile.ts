@@ -27,5 +27,6 @@ export async function pickPlanFile({ pickers, files }: Services): Promise<Picked
     return { fileName: file.name, result: { status: 'rejected', failure: error.failure } };
   } finally {
     await files.remove(TEMPORARY_PATH);
+    await files.removeCacheFile(file.uri);
   }
 }

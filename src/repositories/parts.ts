@@ -1,7 +1,7 @@
 /** The plan of a project: which parts exist, and in what order. */
 import type { Database } from '@/db/database';
 import type { Part } from '@/domain/entities';
-import { isWithinPartLimit, toPlannedPart, type PlannedPart } from '@/domain/plan';
+import { isWithinPartLimit, toPlannedPart, unifyRoomNames, type PlannedPart } from '@/domain/plan';
 import { getLastOrder, getOrdersAfterMove, ORDER_GAP, sortByPlanOrder } from '@/domain/planOrder';
 import { getRoomKey } from '@/domain/rooms';
 
@@ -47,7 +47,7 @@ export function addParts(
     }
     const firstPartNumber = getNextPartNumber(context.database, projectId);
     const lastOrder = getLastOrder(existingParts);
-    return plannedParts.map((plannedPart, index) =>
+    return unifyRoomNames(existingParts, plannedParts).map((plannedPart, index) =>
       createRecord(context, 'part', {
         ...toPlannedPart(plannedPart),
         ...NO_FINDING,
@@ -73,11 +73,14 @@ export function updatePlannedPart(
   part: Part,
   plannedPart: PlannedPart,
 ): Part {
-  const order =
-    getRoomKey(part) === getRoomKey(plannedPart)
-      ? part.order
-      : getLastOrder(listProjectRecords(context.database, 'part', part.projectId)) + ORDER_GAP;
-  return updateRecord(context, 'part', part, { ...plannedPart, order });
+  if (getRoomKey(part) === getRoomKey(plannedPart))
+    return updateRecord(context, 'part', part, plannedPart);
+  const otherParts = listProjectRecords(context.database, 'part', part.projectId).filter(
+    ({ id }) => id !== part.id,
+  );
+  const [movedPart] = unifyRoomNames(otherParts, [plannedPart]);
+  const order = getLastOrder(otherParts) + ORDER_GAP;
+  return updateRecord(context, 'part', part, { ...movedPart, order });
 }
 
 /** Moves `movedParts` (one part, a room or a floor) directly before `anchor`. */

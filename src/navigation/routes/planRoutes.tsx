@@ -1,6 +1,6 @@
 import { AddRoomsScreen } from '@/screens/Plan/AddRoomsScreen';
-import type { PartTarget } from '@/screens/Plan/components/PartForm';
 import { PartEditorScreen } from '@/screens/Plan/PartEditorScreen';
+import type { PartTarget } from '@/screens/Plan/partTarget';
 import { PlanImportScreen } from '@/screens/Plan/PlanImportScreen';
 
 import { Stack } from '../stack';

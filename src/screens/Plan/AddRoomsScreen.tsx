@@ -4,7 +4,6 @@ import { toast } from 'sonner-native';
 
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { FooterBar } from '@/components/shared/FooterBar';
 import { FormField, FormTextField } from '@/components/shared/form/FormField';
 import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/Screen';
@@ -26,6 +25,7 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import type { ScreenProps } from '@/navigation/stack';
 import { addParts, listParts } from '@/repositories/parts';
 import { getPreference, setPreference } from '@/repositories/preferences';
+import { ProjectFooterBar } from '@/screens/Projects/components/ProjectFooterBar';
 import { layout } from '@/theme/layout';
 
 import { FloorField } from './components/FloorField';
@@ -103,14 +103,14 @@ export function AddRoomsScreen({ navigation, route }: ScreenProps<'AddRooms'>) {
           />
         </Card>
       </ScrollColumn>
-      <FooterBar>
+      <ProjectFooterBar project={project}>
         <Button
           label={partCount > 0 ? t('plan.addCount', { count: partCount }) : t('action.add')}
           disabled={!isWithinLimit}
           onPress={() => submit(finishSave)}
           style={layout.fill}
         />
-      </FooterBar>
+      </ProjectFooterBar>
     </Screen>
   );
 }

@@ -6,11 +6,12 @@ import { PartForm } from './components/PartForm';
 
 export function PartEditorScreen({ navigation, route }: ScreenProps<'PartEditor'>) {
   const { projectId, ...target } = route.params;
-  if (!useRecord('project', projectId)) return <UnavailableScreen />;
+  const project = useRecord('project', projectId);
+  if (!project) return <UnavailableScreen />;
   return (
     <PartForm
       presentation="screen"
-      projectId={projectId}
+      project={project}
       target={target}
       onTargetChange={(next) => navigation.setParams(next)}
     />

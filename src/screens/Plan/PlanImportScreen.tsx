@@ -7,6 +7,7 @@ import { EmptyState, LoadingState } from '@/components/shared/EmptyState';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { UnavailableScreen } from '@/components/shared/UnavailableScreen';
+import type { Project } from '@/domain/entities';
 import type { PlannedPart } from '@/domain/plan';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
@@ -40,12 +41,12 @@ export function PlanImportScreen({ navigation, route }: ScreenProps<'PlanImport'
   });
   if (!project) return <UnavailableScreen />;
 
-  function renderBody(onShareTemplate: () => void) {
+  function renderBody(currentProject: Project) {
     if (chooseFile.isRunning) return <LoadingState message={t('plan.import.reading')} />;
     if (picked?.result.status === 'read') {
       return (
         <ImportPreview
-          projectId={projectId}
+          project={currentProject}
           plan={picked.result}
           onImport={importParts.run}
           onChooseFile={chooseFile.run}
@@ -66,7 +67,11 @@ export function PlanImportScreen({ navigation, route }: ScreenProps<'PlanImport'
             label={t(failure ? 'plan.import.chooseAnother' : 'plan.import.choose')}
             onPress={chooseFile.run}
           />
-          <Button variant="link" label={t('plan.import.template')} onPress={onShareTemplate} />
+          <Button
+            variant="link"
+            label={t('plan.import.template')}
+            onPress={() => exportPlan(currentProject, [])}
+          />
         </EmptyState>
       </ScrollColumn>
     );
@@ -74,7 +79,7 @@ export function PlanImportScreen({ navigation, route }: ScreenProps<'PlanImport'
 
   return (
     <Screen title={t('plan.import.action')} subtitle={picked?.fileName ?? project.name}>
-      {renderBody(() => exportPlan(project, []))}
+      {renderBody(project)}
     </Screen>
   );
 }

@@ -10,15 +10,17 @@ import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { isProjectReadOnly } from '@/domain/permissions';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { usePaneHandover } from '@/hooks/usePaneHandover';
 import type { ProjectTabProps } from '@/navigation/ProjectTabs';
 import { listParts } from '@/repositories/parts';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
 
 import { GroupMenu } from './components/GroupMenu';
-import { PartForm, type PartFormHandle, type PartTarget } from './components/PartForm';
+import { PartForm, type PartFormHandle } from './components/PartForm';
 import { PlanList } from './components/PlanList';
 import { PlanToolbar } from './components/PlanToolbar';
+import { getPlannedPartDraftKey, type PartTarget } from './partTarget';
 import type { GroupRow } from './planRows';
 
 export function PlanTab({ project }: ProjectTabProps) {
@@ -34,9 +36,14 @@ export function PlanTab({ project }: ProjectTabProps) {
   const pane = useRef<PartFormHandle>(null);
   const isReadOnly = isProjectReadOnly(project);
 
+  const openEditor = (target: PartTarget) =>
+    navigation.navigate('PartEditor', { projectId, ...target });
+  usePaneHandover(getPlannedPartDraftKey(projectId, paneTarget), () => openEditor(paneTarget));
+
   async function openPart(target: PartTarget) {
-    if (!pane.current) navigation.navigate('PartEditor', { projectId, ...target });
-    else if (await pane.current.confirmDiscard()) setPaneTarget(target);
+    if (!pane.current) return openEditor(target);
+    const isOpen = target.partId !== undefined && target.partId === paneTarget.partId;
+    if (!isOpen && (await pane.current.confirmDiscard())) setPaneTarget(target);
   }
 
   const addRooms = (floor?: string) => navigation.navigate('AddRooms', { projectId, floor });
@@ -105,13 +112,13 @@ export function PlanTab({ project }: ProjectTabProps) {
           <PartForm
             ref={pane}
             presentation="pane"
-            projectId={projectId}
+            project={project}
             target={paneTarget}
             onTargetChange={setPaneTarget}
           />
         </View>
       )}
-      {menuRow && (
+      {menuRow && !isReadOnly && (
         <GroupMenu
           projectId={projectId}
           row={menuRow}

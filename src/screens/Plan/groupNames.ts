@@ -5,7 +5,9 @@ import { normalizeText } from '@/domain/text';
 /** Lists the plan's floors, or the rooms of `floor`. */
 export function listGroupNames(parts: Part[], kind: 'floor' | 'room', floor: string): string[] {
   if (kind === 'floor') return listFloors(parts);
-  return [...new Set(parts.filter((part) => part.floor === floor).map((part) => part.room))];
+  const floorKey = normalizeText(floor);
+  const floorParts = parts.filter((part) => normalizeText(part.floor) === floorKey);
+  return [...new Set(floorParts.map((part) => part.room))];
 }
 
 export function filterUsedNames(names: string[], usedNames: string[]): string[] {

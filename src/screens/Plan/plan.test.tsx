@@ -108,3 +108,62 @@ test('one bad row blocks the whole import', async () => {
   expect(await screen.findByText('Material is empty.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Import/ })).toBeNull();
 });
+
+test('a room that is typed in full-width characters joins the existing room', async () => {
+  await openPlan([{ floor: '1F', room: 'Room 1' }]);
+  await press('Add room');
+  fireEvent.changeText(screen.getByLabelText('Floor'), '１Ｆ');
+  fireEvent.changeText(screen.getByLabelText('Room names'), 'Room １');
+
+  await press('Add 4 parts');
+
+  expect(await screen.findByText('5 parts · 1 room · 0 samples')).toBeOnTheScreen();
+});
+
+test('unsaved input moves from the pane to a screen when the window narrows', async () => {
+  const app = await openPlan([{}], { isTablet: true });
+  fireEvent.changeText(await screen.findByLabelText('Location'), 'Eaves');
+
+  await app.resizeWindow('phone');
+
+  expect(await screen.findByLabelText('Location')).toHaveDisplayValue('Eaves');
+});
+
+test('the pane does not offer a part again that was saved after the window widened', async () => {
+  const app = await openPlan([{}]);
+  await press('Add part');
+  fireEvent.changeText(screen.getByLabelText('Location'), 'Eaves');
+  await press(/^Material/);
+  await press(/^Sprayed coating/, 'radio');
+  await app.resizeWindow('tablet');
+
+  await press('Save');
+
+  await screen.findByText('2 parts · 1 room · 0 samples');
+  expect(screen.getByLabelText('Location')).toHaveDisplayValue('');
+});
+
+test('the pane closes a part whose room was deleted', async () => {
+  await openPlan([{ room: 'Hall', materialCategory: 'insulation' }, {}], { isTablet: true });
+  await press(/Insulation/);
+  await screen.findByText('Part 1');
+
+  await press('Options for 1F Hall');
+  await press('Delete room');
+  await press('Delete');
+
+  expect(await screen.findByText('New part')).toBeOnTheScreen();
+});
+
+test('rooms cannot be added to a project that was archived meanwhile', async () => {
+  const app = await openPlan();
+  await press('Add room');
+  fireEvent.changeText(screen.getByLabelText('Room names'), 'Office');
+
+  await app.api.deleteRecord('project', app.seeded.project.id);
+  await app.notifyChange();
+
+  await screen.findByText(t('projects.archived.title'));
+  expect(screen.queryByRole('button', { name: 'Add 4 parts' })).toBeNull();
+  expect(screen.getByLabelText('Room names')).toHaveDisplayValue('Office');
+});

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { FooterBar } from '@/components/shared/FooterBar';
 import { DateField } from '@/components/shared/form/DateField';
 import { FieldRow } from '@/components/shared/form/FieldFrame';
 import { FormField, FormTextField } from '@/components/shared/form/FormField';
@@ -19,12 +18,14 @@ import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import type { ScreenProps } from '@/navigation/stack';
 import { useServices } from '@/platform/ServicesContext';
+import { getRecord } from '@/repositories/records';
 import { saveRecord } from '@/repositories/saveRecord';
 import { layout } from '@/theme/layout';
 
 import { BuildingFields } from './components/BuildingFields';
 import { ClientField } from './components/ClientField';
 import { PartnerField } from './components/PartnerField';
+import { ProjectFooterBar } from './components/ProjectFooterBar';
 import { StatusField } from './components/StatusField';
 
 export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectEditor'>) {
@@ -36,7 +37,14 @@ export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectE
   const { control, scroller, submit } = useRecordForm({
     draftKey: `project:${projectId ?? 'new'}`,
     record: project,
-    schema: projectSchema,
+    // The chosen client can be deleted while the form or its draft exists.
+    schema: projectSchema.refine(
+      ({ clientId }) => getRecord(context.database, 'client', clientId),
+      {
+        path: ['clientId'],
+        message: 'projects.error.client',
+      },
+    ),
     getValues: (record) => getProjectValues(record, toCalendarDate(clock.now())),
     save: (fields, opened) => saveRecord(context, 'project', opened, fields),
   });
@@ -93,13 +101,13 @@ export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectE
           />
         </Card>
       </ScrollColumn>
-      <FooterBar>
+      <ProjectFooterBar project={project}>
         <Button
           label={t('projects.save')}
           onPress={() => submit(openProject)}
           style={layout.fill}
         />
-      </FooterBar>
+      </ProjectFooterBar>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildFields } from '../../../test/factories';
 import { openProject, press, renderApp, t } from '../../../test/renderApp';
 import { seedProject } from '../../../test/seedProject';
 
@@ -124,4 +125,19 @@ test('a surveyor cannot delete a project', async () => {
 
   await screen.findByText(t('projects.details'));
   expect(screen.queryByRole('button', { name: 'Delete project' })).toBeNull();
+});
+
+test('a client that was deleted meanwhile must be chosen again', async () => {
+  const app = await openEditor();
+  const client = await app.api.createRecord('client', buildFields('client', { name: 'Former' }));
+  await app.notifyChange();
+  await press(/^Client:/);
+  await press(/^Former/, 'radio');
+  await app.api.deleteRecord('client', client.id);
+  await app.notifyChange();
+  await screen.findByRole('button', { name: `Client: ${t('form.choose')}` });
+
+  await press('Save project');
+
+  expect(await screen.findByText(t('projects.error.client'))).toBeOnTheScreen();
 });

@@ -8,9 +8,9 @@ import { canDeletePartOrDrawing } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
 
 import { useDeleteParts } from '../hooks/useDeleteParts';
+import type { PartTarget } from '../partTarget';
 import type { GroupRow } from '../planRows';
 import { CopyGroupSheet } from './CopyGroupSheet';
-import type { PartTarget } from './PartForm';
 import { RenameGroupSheet } from './RenameGroupSheet';
 
 interface GroupMenuProps {

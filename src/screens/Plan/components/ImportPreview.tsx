@@ -7,10 +7,10 @@ import { Badge } from '@/components/shared/Badge';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { CardSegment } from '@/components/shared/CardSegment';
-import { FooterBar } from '@/components/shared/FooterBar';
 import { SwitchField } from '@/components/shared/form/SwitchField';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
+import type { Project } from '@/domain/entities';
 import { getPlannedPartKey, isWithinPartLimit, type PlannedPart } from '@/domain/plan';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { formatPartRoom, formatPartTitle } from '@/i18n/partLabels';
@@ -18,13 +18,14 @@ import type { ImportedRow, RowProblem } from '@/planFiles/parsePlanRow';
 import { formatRowPosition, formatRowProblem } from '@/planFiles/planMessages';
 import type { ParsedPlan } from '@/planFiles/readPlanFile';
 import { listParts } from '@/repositories/parts';
+import { ProjectFooterBar } from '@/screens/Projects/components/ProjectFooterBar';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
 
 import { PlannedActionBadge } from './PlannedActionBadge';
 
 interface ImportPreviewProps {
-  projectId: string;
+  project: Project;
   plan: ParsedPlan;
   onImport(plannedParts: PlannedPart[]): void;
   onChooseFile(): void;
@@ -32,15 +33,15 @@ interface ImportPreviewProps {
 
 /** Lists the problems of a plan file, followed by the parts that it would add. */
 export function ImportPreview({
-  projectId,
+  project,
   plan: { rows, problems },
   onImport,
   onChooseFile,
 }: ImportPreviewProps) {
   const { t } = useTranslation();
   const [includesDuplicates, setIncludesDuplicates] = useState(false);
-  const planParts = useLiveQuery(['part'], (database) => listParts(database, projectId), [
-    projectId,
+  const planParts = useLiveQuery(['part'], (database) => listParts(database, project.id), [
+    project.id,
   ]);
   const duplicateRows = useMemo(() => {
     const plannedKeys = new Set(planParts.map(getPlannedPartKey));
@@ -118,7 +119,7 @@ export function ImportPreview({
           )}
         />
       </View>
-      <FooterBar>
+      <ProjectFooterBar project={project}>
         {canImport ? (
           <Button
             label={t('plan.import.submit', { count: addedParts.length })}
@@ -133,7 +134,7 @@ export function ImportPreview({
             style={layout.fill}
           />
         )}
-      </FooterBar>
+      </ProjectFooterBar>
     </>
   );
 }

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useImperativeHandle, useState, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
-import { FooterBar } from '@/components/shared/FooterBar';
 import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { Text } from '@/components/shared/Text';
-import type { Part } from '@/domain/entities';
+import type { Part, Project } from '@/domain/entities';
 import { canDeletePartOrDrawing } from '@/domain/permissions';
 import { isWithinPartLimit, plannedPartSchema, type PlannedPartValues } from '@/domain/plan';
 import { useAccount } from '@/hooks/useAccount';
@@ -20,18 +19,13 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { formatLocation, formatPartRoom, formatPartTitle, parseLocation } from '@/i18n/partLabels';
 import { addPart, listParts, updatePlannedPart } from '@/repositories/parts';
+import { ProjectFooterBar } from '@/screens/Projects/components/ProjectFooterBar';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
 
 import { useDeleteParts } from '../hooks/useDeleteParts';
+import { getPlannedPartDraftKey, type PartTarget } from '../partTarget';
 import { PartFields } from './PartFields';
-
-/** An existing part, or a new one that starts in `floor` and `room`. */
-export interface PartTarget {
-  partId?: string;
-  floor?: string;
-  room?: string;
-}
 
 export interface PartFormHandle {
   confirmDiscard(): Promise<boolean>;
@@ -39,7 +33,7 @@ export interface PartFormHandle {
 
 interface PartFormProps {
   presentation: 'screen' | 'pane';
-  projectId: string;
+  project: Project;
   target: PartTarget;
   onTargetChange(target: PartTarget): void;
   ref?: Ref<PartFormHandle>;
@@ -61,7 +55,8 @@ export function PartForm(props: PartFormProps) {
   );
 }
 
-function SinglePartForm({ presentation, projectId, target, onTargetChange, ref }: PartFormProps) {
+function SinglePartForm({ presentation, project, target, onTargetChange, ref }: PartFormProps) {
+  const projectId = project.id;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, context } = useAccount();
@@ -69,7 +64,8 @@ function SinglePartForm({ presentation, projectId, target, onTargetChange, ref }
   const planParts = useLiveQuery(['part'], (database) => listParts(database, projectId), [
     projectId,
   ]);
-  const part = useLastDefined(planParts.find(({ id }) => id === target.partId));
+  const livePart = planParts.find(({ id }) => id === target.partId);
+  const part = useLastDefined(livePart);
   const isPane = presentation === 'pane';
 
   function getValues(record: Part | undefined): PlannedPartValues {
@@ -83,8 +79,8 @@ function SinglePartForm({ presentation, projectId, target, onTargetChange, ref }
     };
   }
 
-  const { form, scroller, submit, confirmDiscard, discardChanges } = useRecordForm({
-    draftKey: `plannedPart:${target.partId ?? projectId}`,
+  const { form, scroller, isDirty, submit, confirmDiscard, discardChanges } = useRecordForm({
+    draftKey: getPlannedPartDraftKey(projectId, target),
     record: part,
     schema: plannedPartSchema,
     getValues,
@@ -96,6 +92,11 @@ function SinglePartForm({ presentation, projectId, target, onTargetChange, ref }
     },
   });
   useImperativeHandle(ref, () => ({ confirmDiscard }));
+
+  const isPaneObsolete = isPane && target.partId !== undefined && !livePart && !isDirty;
+  useEffect(() => {
+    if (isPaneObsolete) onTargetChange({});
+  }, [isPaneObsolete, onTargetChange]);
 
   const close = () => (isPane ? onTargetChange({}) : navigation.goBack());
 
@@ -173,7 +174,7 @@ function SinglePartForm({ presentation, projectId, target, onTargetChange, ref }
         <Card>{fields}</Card>
         {deleteButton}
       </ScrollColumn>
-      <FooterBar>{saveButtons}</FooterBar>
+      <ProjectFooterBar project={project}>{saveButtons}</ProjectFooterBar>
     </Screen>
   );
 }
