@@ -2,6 +2,8 @@ import type { Database } from '@/db/database';
 import type { EntityName, User } from '@/domain/entities';
 import type { Clock } from '@/platform/services';
 
+import { clearPartCache } from './replica/partCache';
+
 /** The names by which a query subscribes to writes. */
 export type TableName =
   | EntityName
@@ -77,6 +79,7 @@ function createTransactionManager(database: Database): TransactionManager {
     try {
       return database.transaction(() => runInside(transaction, callback));
     } catch (error) {
+      clearPartCache(database);
       // On a full disk SQLite rolls back by itself, and the failing ROLLBACK would hide the cause.
       throw transaction.failure?.error ?? error;
     } finally {

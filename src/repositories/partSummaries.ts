@@ -1,5 +1,5 @@
 /** The lean rows of the survey lists. */
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { prepareBulkSelect, type BulkSelect } from '@/db/bulkSelect';
 import type { Database } from '@/db/database';
@@ -8,29 +8,33 @@ import { cacheStatements } from '@/db/statements';
 import { SUMMARY_FIELDS, type PartSummary } from '@/domain/findings';
 import { sortByPlanOrder } from '@/domain/planOrder';
 
+import { listCachedParts } from './replica/partCache';
+
 /** The tables that a `PartSummary` is read from. */
 export const PART_SUMMARY_TABLES = ['part', 'photo', 'plot'] as const;
 
+type SummaryFields = Omit<PartSummary, 'photoCount' | 'plotCount'>;
 type PartIdSelect = BulkSelect<{ partId: string }>;
 
 const getStatements = cacheStatements((database) => {
   const projectId = sql.placeholder('projectId');
   const isInProject = eq(parts.projectId, projectId);
+  const hasId = eq(parts.id, sql.placeholder('partId'));
   const columns = Object.fromEntries(SUMMARY_FIELDS.map((field) => [field, parts[field]]));
   const selectPartIds = (table: typeof photos | typeof plots): PartIdSelect =>
     prepareBulkSelect(database, table, { partId: table.partId }, eq(table.projectId, projectId));
   return {
-    allParts: prepareBulkSelect<PartSummary>(database, parts, columns, isInProject),
-    sampledParts: prepareBulkSelect<PartSummary>(
-      database,
-      parts,
-      columns,
-      and(isInProject, isNotNull(parts.sampleId)),
-    ),
+    allParts: prepareBulkSelect<SummaryFields>(database, parts, columns, isInProject),
+    onePart: prepareBulkSelect<SummaryFields>(database, parts, columns, and(hasId, isInProject)),
     photoPartIds: selectPartIds(photos),
     plotPartIds: selectPartIds(plots),
   };
 });
+
+function readParts(database: Database, projectId: string, partId?: string): SummaryFields[] {
+  const { allParts, onePart } = getStatements(database);
+  return partId ? onePart.all({ projectId, partId }) : allParts.all({ projectId });
+}
 
 function countByPartId(statement: PartIdSelect, projectId: string): Map<string, number> {
   const counts = new Map<string, number>();
@@ -40,28 +44,36 @@ function countByPartId(statement: PartIdSelect, projectId: string): Map<string, 
   return counts;
 }
 
-function readSummaries(
+function summarizeParts(
   database: Database,
-  statement: BulkSelect<PartSummary>,
   projectId: string,
+  rows: SummaryFields[],
 ): PartSummary[] {
   const { photoPartIds, plotPartIds } = getStatements(database);
   const photoCounts = countByPartId(photoPartIds, projectId);
   const plotCounts = countByPartId(plotPartIds, projectId);
-  const summaries = statement.all({ projectId });
-  for (const summary of summaries) {
-    summary.photoCount = photoCounts.get(summary.id) ?? 0;
-    summary.plotCount = plotCounts.get(summary.id) ?? 0;
-  }
-  return sortByPlanOrder(summaries);
+  return sortByPlanOrder(rows).map((row) => {
+    // Spreading thousands of rows takes longer than reading them.
+    const summary: Partial<Record<keyof PartSummary, unknown>> = {
+      photoCount: photoCounts.get(row.id) ?? 0,
+      plotCount: plotCounts.get(row.id) ?? 0,
+    };
+    for (const field of SUMMARY_FIELDS) summary[field] = row[field];
+    return summary as PartSummary;
+  });
 }
 
 /** Lists the project's parts in plan order. */
 export function listPartSummaries(database: Database, projectId: string): PartSummary[] {
-  return readSummaries(database, getStatements(database).allParts, projectId);
+  return summarizeParts(database, projectId, listCachedParts(database, projectId, readParts));
 }
 
 /** Lists the parts that have a sample ID, in plan order. */
 export function listSampledParts(database: Database, projectId: string): PartSummary[] {
-  return readSummaries(database, getStatements(database).sampledParts, projectId);
+  const rows = listCachedParts(database, projectId, readParts);
+  return summarizeParts(
+    database,
+    projectId,
+    rows.filter(({ sampleId }) => sampleId !== null),
+  );
 }

@@ -10,6 +10,7 @@ import type { EntityName } from '@/domain/entities';
 
 import type { RepositoryContext } from '../context';
 import { retirePartNumber } from '../partNumbers';
+import { listCachedParts, markPartStale } from './partCache';
 
 function prepareEntityStatements(database: Database, entity: EntityName) {
   const { table } = getDefinition(entity);
@@ -53,6 +54,20 @@ export function listRows(
   return getStatements(database, entity).getSelect(field).all({ value });
 }
 
+function readParts(database: Database, projectId: string, partId?: string): SyncedRecord[] {
+  if (!partId) return listRows(database, 'part', 'projectId', projectId);
+  return listRows(database, 'part', 'id', partId).filter((part) => part.projectId === projectId);
+}
+
+export function listProjectRows(
+  database: Database,
+  entity: EntityName,
+  projectId: string,
+): SyncedRecord[] {
+  if (entity === 'part') return listCachedParts(database, projectId, readParts);
+  return listRows(database, entity, 'projectId', projectId);
+}
+
 export function getRow(database: Database, key: RecordKey): SyncedRecord | undefined {
   return listRows(database, key.entity, 'id', key.entityId)[0];
 }
@@ -72,17 +87,22 @@ export function isLinked(database: Database, target: RecordKey): boolean {
   );
 }
 
+function markRowChanged(context: RepositoryContext, entity: EntityName, id: string): void {
+  if (entity === 'part') markPartStale(context.database, id);
+  context.transactions.markChanged(entity);
+}
+
 export function writeRow(
   context: RepositoryContext,
   entity: EntityName,
   record: SyncedRecord,
 ): void {
   getStatements(context.database, entity).upsert.run(record);
-  context.transactions.markChanged(entity);
+  markRowChanged(context, entity, record.id);
 }
 
 export function deleteRow(context: RepositoryContext, { entity, entityId }: RecordKey): void {
   if (entity === 'part') retirePartNumber(context.database, entityId);
   getStatements(context.database, entity).delete.run({ id: entityId });
-  context.transactions.markChanged(entity);
+  markRowChanged(context, entity, entityId);
 }

@@ -10,6 +10,7 @@ import { listLocalFiles, updateLocalFile } from '@/repositories/localFiles';
 
 import { getRecord } from '@/repositories/records';
 import { markEntriesPurged, moveToNotSent } from '@/repositories/replica/notSentEntries';
+import { clearPartCache } from '@/repositories/replica/partCache';
 import { groupByRecord, listChanges } from '@/repositories/replica/queue';
 import { getRow } from '@/repositories/replica/rows';
 
@@ -28,6 +29,7 @@ export function purgeProject(context: RepositoryContext, projectId: string): Syn
     groupByRecord(changes).map((group) => ({ changes: group, cause: { reason: 'purged' } })),
   );
   deleteProjectRows(context, projectId);
+  clearPartCache(context.database);
 
   const notSentCount = markEntriesPurged(context, projectId);
   return project ? [{ type: 'purged', projectName: project.name, notSentCount }] : [];
