@@ -15,7 +15,7 @@ import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { PdfError } from '@/platform/pdfRasterizer';
 
-import { importPages, readPageLines } from '../import/importPages';
+import { importPages } from '../import/importPages';
 import type { ImportPage } from '../import/stageFiles';
 import { useProjectFloors } from './useProjectFloors';
 import { usePagePreviews, type StagedPages } from './useStagedPages';
@@ -66,10 +66,8 @@ export function useDrawingImport(projectId: string, staged: StagedPages) {
     setFailedPage(undefined);
     try {
       isImported.current = await importPages({
-        ...{ workspace, account, projectId, signal, captureElement },
+        ...{ workspace, account, projectId, previews, signal, captureElement, getLabel },
         pages: selectedPages,
-        getLabel: async (page) =>
-          getLabel(page, previews[page.key]?.lines ?? (await readPageLines(workspace, page))),
         onPageStart(page, index) {
           currentPage = page;
           setProgress({ page, index });

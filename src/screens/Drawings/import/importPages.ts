@@ -23,19 +23,14 @@ export interface PagePreview {
   lines: string[];
 }
 
-export async function readPageLines(
-  { rasterizer }: ImportWorkspace,
-  { file, pageIndex }: ImportPage,
-): Promise<string[]> {
-  return file.raster ? [] : rasterizer.readPageText(file.path, pageIndex);
-}
-
+/** The picture of a PDF page is also the thumbnail of its drawing. */
 export async function createPreview(
   workspace: ImportWorkspace,
   page: ImportPage,
-): Promise<PagePreview> {
-  const lines = await readPageLines(workspace, page);
-  if (page.file.raster) return { uri: await workspace.files.getUri(page.file.path), lines };
+): Promise<Required<PagePreview>> {
+  const { file, pageIndex } = page;
+  if (file.raster) return { uri: await workspace.files.getUri(file.path), lines: [] };
+  const lines = await workspace.rasterizer.readPageText(file.path, pageIndex);
   return { uri: (await renderPdfPage(workspace, page, THUMBNAIL_FORMAT)).uri, lines };
 }
 
@@ -55,9 +50,11 @@ interface ImportOptions {
   account: Account;
   projectId: string;
   pages: ImportPage[];
+  /** The previews that are already drawn, by the key of their page. */
+  previews: Record<string, PagePreview>;
   signal: AbortSignal;
   captureElement: ViewCapture['captureElement'];
-  getLabel(page: ImportPage): Promise<DrawingLabel>;
+  getLabel(page: ImportPage, lines: string[]): DrawingLabel;
   onPageStart(page: ImportPage, index: number): void;
 }
 
@@ -71,9 +68,11 @@ export async function importPages(options: ImportOptions): Promise<boolean> {
   for (const [index, page] of pages.entries()) {
     const { file, pageIndex } = page;
     options.onPageStart(page, index);
-    const label = await options.getLabel(page);
+    const preview = await getPreview(options, page);
     const raster = await rasterizePage(options, page);
-    const thumbnail = await workspace.images.convertToJpeg(raster.uri, THUMBNAIL_FORMAT);
+    const thumbnail = file.raster
+      ? await workspace.images.convertToJpeg(raster.uri, THUMBNAIL_FORMAT)
+      : preview;
     if (signal.aborted) return false;
 
     if (!file.raster && !originalKeys.has(file)) {
@@ -83,7 +82,7 @@ export async function importPages(options: ImportOptions): Promise<boolean> {
     }
     const rasterFileKey = batch.addFile(raster.uri, `page-${pageIndex + 1}.jpg`);
     drawings.push({
-      ...label,
+      ...options.getLabel(page, preview.lines),
       projectId,
       pageIndex,
       // An image is kept only as its raster, which every device can decode.
@@ -100,6 +99,14 @@ export async function importPages(options: ImportOptions): Promise<boolean> {
     drawings.forEach((fields) => createRecord(account.context, 'drawing', fields)),
   );
   return true;
+}
+
+async function getPreview(
+  { workspace, previews }: ImportOptions,
+  page: ImportPage,
+): Promise<Required<PagePreview>> {
+  const { uri, lines = [] } = previews[page.key] ?? {};
+  return uri ? { uri, lines } : createPreview(workspace, page);
 }
 
 async function rasterizePage(
