@@ -107,7 +107,7 @@ test('colleague’s edit and archived project', async ({ device, company, t, cap
   await expect(device.getText(t('survey.form.changedTitle'))).toBeVisible();
   await capture('survey-part-remote-edit');
 
-  await device.getButton(t('survey.form.showTheirs')).click();
+  await device.getButton(t('survey.form.showLatest')).click();
   await device.getButton(t('action.discard')).click();
   await company.admin.api.deleteRecord('project', project.id);
   await device.getButton(t('syncBar.syncNow')).click();

@@ -94,6 +94,12 @@ describe('isSafeTarget', () => {
     ['a part with another judgement', { judgement: 'absent' }, false],
     ['a part with another material name', { materialName: 'Board B' }, false],
     ['a part that could not be inspected', { inaccessibleReason: 'Locked' }, false],
+    ['the category Other at the same location', { materialCategory: 'other' }, true],
+    [
+      'the category Other at another location',
+      { materialCategory: 'other', location: 'duct' },
+      false,
+    ],
   ])('classifies %s', (_description, fields, expected) => {
     expect(isSafeTarget(buildPartSummary(fields), source)).toBe(expected);
   });

@@ -58,8 +58,15 @@ export function isReplacement({ part, finding }: FindingChange): boolean {
   });
 }
 
-/** True when `part` can take the finding of `source` without contradicting anything recorded. */
-export function isSafeTarget(part: PartSummary, source: Finding): boolean {
+/**
+ * True when `part` can take the finding of `source` without contradicting anything recorded. The
+ * category `other` covers unrelated materials, so it also requires the same location.
+ */
+export function isSafeTarget(
+  part: PartSummary,
+  source: Finding & Pick<PartSummary, 'location'>,
+): boolean {
+  if (part.materialCategory === 'other' && part.location !== source.location) return false;
   const isInspectable = part.inaccessibleReason === null;
   return isInspectable && !isReplacement({ part, finding: applyPatch(part, source) });
 }

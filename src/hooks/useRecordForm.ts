@@ -64,6 +64,7 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
     () => draft?.baseline ?? { record, values: getValues(record) },
   );
   const baseline = useRef(initialBaseline);
+  const [baselineValues, setBaselineValues] = useState(initialBaseline.values);
   const isSubmitting = useRef(false);
   const [isDirty, setIsDirty] = useState(draft !== undefined);
   const form = useForm<Values, unknown, Output>({
@@ -75,14 +76,19 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
     return !isEqualValue(form.getValues(), baseline.current.values);
   }
 
+  function resetForm(nextBaseline: Baseline<Subject, Values>, values = nextBaseline.values): void {
+    baseline.current = nextBaseline;
+    form.reset(values);
+  }
+
   function fillFrom(source: Subject | undefined): void {
-    baseline.current = { record: source, values: getValues(source) };
-    form.reset(baseline.current.values);
+    resetForm({ record: source, values: getValues(source) });
   }
 
   const storeDraft = useEffectEvent(() => {
     const isChanged = hasChanges();
     setIsDirty(isChanged);
+    setBaselineValues(baseline.current.values);
     const next = isChanged ? { baseline: baseline.current, values: form.getValues() } : undefined;
     try {
       if (next) saveDraft(context, draftKey, next);
@@ -107,9 +113,8 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
   const followDraft = useEffectEvent(() => {
     const stored = readDraft();
     if (JSON.stringify(stored) === JSON.stringify(ownDraft.current)) return;
-    if (!stored) return fillFrom(record);
-    baseline.current = stored.baseline;
-    form.reset(stored.values);
+    if (stored) resetForm(stored.baseline, stored.values);
+    else fillFrom(record);
   });
   useEffect(() => {
     if (isFocused) followDraft();
@@ -162,6 +167,8 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
     control: form.control,
     scroller,
     isDirty,
+    /** True when the live record has changed under unsaved input. */
+    isOutdated: isDirty && record !== undefined && !isEqualValue(getValues(record), baselineValues),
     submit,
     confirmDiscard,
     discardChanges: () => fillFrom(record),

@@ -33,7 +33,9 @@ export function PlanImportScreen({ navigation, route }: ScreenProps<'PlanImport'
   const chooseFile = useAction('plan.import.read', async () =>
     setPicked((await pickPlanFile(services)) ?? picked),
   );
-  const importParts = useAction('plan.import', (plannedParts: PlannedPart[]) => {
+  const importParts = useAction('plan.import', async (plannedParts: PlannedPart[]) => {
+    // The transaction blocks the JavaScript thread, so the button's spinner must be drawn first.
+    await new Promise(requestAnimationFrame);
     if (!navigation.isFocused()) return;
     addParts(context, projectId, plannedParts);
     toast.success(t('plan.partsAdded', { count: plannedParts.length }));
@@ -48,6 +50,7 @@ export function PlanImportScreen({ navigation, route }: ScreenProps<'PlanImport'
         <ImportPreview
           project={currentProject}
           plan={picked.result}
+          isImporting={importParts.isRunning}
           onImport={importParts.run}
           onChooseFile={chooseFile.run}
         />

@@ -96,6 +96,18 @@ test('an import leaves out the parts that the plan already has', async () => {
   expect(screen.getByRole('button', { name: 'Import 3 parts' })).toBeOnTheScreen();
 });
 
+test('a double tap on Import adds the parts once', async () => {
+  const app = await openPlan();
+  await press('Import plan');
+  await chooseFile(app, readFileSync(getFixturePath('plan.csv')));
+
+  const importButton = await screen.findByRole('button', { name: 'Import 4 parts' });
+  fireEvent.press(importButton);
+  fireEvent.press(importButton);
+
+  expect(await screen.findByText('4 parts · 3 rooms · 4 samples')).toBeOnTheScreen();
+});
+
 test('one bad row blocks the whole import', async () => {
   const app = await openPlan();
   await press('Import plan');

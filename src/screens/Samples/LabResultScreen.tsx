@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { Button } from '@/components/shared/Button';
@@ -26,9 +25,10 @@ import { useRecordForm } from '@/hooks/useRecordForm';
 import type { ScreenProps } from '@/navigation/stack';
 import { listProjectRecords } from '@/repositories/records';
 import { saveLabResult } from '@/repositories/samples';
+import { OutdatedFormNotice } from '@/screens/Survey/components/OutdatedFormNotice';
 import { PinnedNotice } from '@/screens/Survey/components/PinnedNotice';
-import { RemoteEditNotice } from '@/screens/Survey/components/RemoteEditNotice';
 import { useSampleGroups } from '@/screens/Survey/hooks/useSampleGroups';
+import { layout } from '@/theme/layout';
 
 import { LabResultFields } from './components/LabResultFields';
 import { LinkedParts } from './components/LinkedParts';
@@ -63,7 +63,7 @@ function LabResultEditor({
   const projectId = project.id;
   const isReadOnly = isProjectReadOnly(project);
 
-  const { control, scroller, isDirty, submit, confirmDiscard, discardChanges } = useRecordForm({
+  const { control, scroller, isOutdated, submit, confirmDiscard, discardChanges } = useRecordForm({
     draftKey: `labResult:${projectId}:${sampleId}`,
     record: sample,
     getValues: (record) =>
@@ -97,12 +97,13 @@ function LabResultEditor({
   return (
     <Screen title={t('samples.form.title', { sampleId })} subtitle={describeSample(t, group)}>
       {isReadOnly && <PinnedNotice tone="neutral" icon="lock" title={t('survey.readOnly')} />}
-      <RemoteEditNotice
-        title={t('samples.form.changedTitle')}
-        record={sample}
-        isDirty={isDirty}
-        onShowTheirs={confirmDiscard}
-      />
+      {sample && isOutdated && (
+        <OutdatedFormNotice
+          record={sample}
+          colleagueTitle={t('samples.form.changedTitle')}
+          onShowLatest={confirmDiscard}
+        />
+      )}
       <ScrollColumn scroller={scroller}>
         {listMaterials(parts).length > 1 && (
           <Notice
@@ -137,14 +138,10 @@ function LabResultEditor({
                 : t('action.save')
             }
             onPress={() => void submit(handleSaved)}
-            style={styles.save}
+            style={layout.fill}
           />
         </FooterBar>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  save: { flex: 1 },
-});

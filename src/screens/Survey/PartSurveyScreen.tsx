@@ -18,7 +18,7 @@ type Props = ScreenProps<'PartSurvey'>;
 export function PartSurveyScreen({ route, navigation }: Props) {
   const opened = useOpenedPart(route.params.partId);
   if (!opened) return <UnavailableScreen />;
-  return <PartEditor key={opened.formKey} opened={opened} navigation={navigation} />;
+  return <PartEditor key={opened.part.id} opened={opened} navigation={navigation} />;
 }
 
 function PartEditor({

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFields } from '../../../test/factories';
 import { press, t } from '../../../test/renderApp';
@@ -143,10 +142,34 @@ describe('on a tablet', () => {
   });
 
   it('keeps unsaved input when the window narrows to one pane', async () => {
-    await openOnTablet();
+    const app = await openOnTablet();
     await typeInto('Notes', 'Unsaved');
-    await act(async () => Dimensions.set({ window: { ...Dimensions.get('window'), width: 500 } }));
+    await app.resizeWindow('phone');
 
     expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Unsaved');
+  });
+
+  it('drops input from the pane that was discarded on the screen above it', async () => {
+    const app = await openSurveyTab([{}]);
+    await press(/^Part 1,/);
+    await typeInto('Notes', 'Unsaved');
+    await app.resizeWindow('tablet');
+    await press('Back');
+    await press('Discard');
+
+    await screen.findByRole('tab', { name: 'Survey' });
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
+  });
+
+  it('warns when a bulk edit changes the part under unsaved input', async () => {
+    await openOnTablet();
+    await typeInto('Notes', 'Unsaved');
+    await press(t('survey.selection.start'));
+    await press(/^Part 2,/, 'checkbox');
+    await press(t('survey.selection.edit', { count: 1 }));
+    await press('Absent', 'radio');
+    await press('Update 1 part');
+
+    expect(await screen.findByText(t('survey.form.outdatedTitle'))).toBeOnTheScreen();
   });
 });

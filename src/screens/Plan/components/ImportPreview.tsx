@@ -27,6 +27,7 @@ import { PlannedActionBadge } from './PlannedActionBadge';
 interface ImportPreviewProps {
   project: Project;
   plan: ParsedPlan;
+  isImporting: boolean;
   onImport(plannedParts: PlannedPart[]): void;
   onChooseFile(): void;
 }
@@ -35,6 +36,7 @@ interface ImportPreviewProps {
 export function ImportPreview({
   project,
   plan: { rows, problems },
+  isImporting,
   onImport,
   onChooseFile,
 }: ImportPreviewProps) {
@@ -123,6 +125,7 @@ export function ImportPreview({
         {canImport ? (
           <Button
             label={t('plan.import.submit', { count: addedParts.length })}
+            isLoading={isImporting}
             onPress={() => onImport(addedParts)}
             style={layout.fill}
           />

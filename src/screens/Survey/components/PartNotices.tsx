@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PartSurveyState } from '../hooks/usePartSurvey';
+import { OutdatedFormNotice } from './OutdatedFormNotice';
 import { PinnedNotice } from './PinnedNotice';
-import { RemoteEditNotice } from './RemoteEditNotice';
 
 export function PartNotices({ survey }: { survey: PartSurveyState }) {
   const { t } = useTranslation();
-  const { part, isDirty, isDeleted, isReadOnly, confirmDiscard } = survey;
+  const { part, isOutdated, isDeleted, isReadOnly, confirmDiscard } = survey;
 
   if (isReadOnly) return <PinnedNotice tone="neutral" icon="lock" title={t('survey.readOnly')} />;
   if (isDeleted) {
@@ -18,12 +18,12 @@ export function PartNotices({ survey }: { survey: PartSurveyState }) {
       />
     );
   }
+  if (!isOutdated) return null;
   return (
-    <RemoteEditNotice
-      title={t('survey.form.changedTitle')}
+    <OutdatedFormNotice
       record={part}
-      isDirty={isDirty}
-      onShowTheirs={confirmDiscard}
+      colleagueTitle={t('survey.form.changedTitle')}
+      onShowLatest={confirmDiscard}
     />
   );
 }

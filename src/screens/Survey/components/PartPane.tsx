@@ -40,7 +40,7 @@ export function PartPane({ partId, ...props }: PaneProps & { partId: string | un
 
 function PartLoader({ partId, ...props }: PaneProps & { partId: string; hasTwoColumns: boolean }) {
   const opened = useOpenedPart(partId);
-  return opened ? <PartEditor key={opened.formKey} opened={opened} {...props} /> : <Prompt />;
+  return opened ? <PartEditor key={partId} opened={opened} {...props} /> : <Prompt />;
 }
 
 function PartEditor({
