@@ -7,6 +7,12 @@ async function writeAndRead(text: string): Promise<unknown> {
   return parsed.getWorksheet('Sheet')?.getCell('A1').value;
 }
 
+test('writeWorkbook returns a plain Uint8Array, which native modules accept', async () => {
+  const bytes = await writeWorkbook(createWorkbook());
+
+  expect(bytes.constructor.name).toBe('Uint8Array');
+});
+
 describe('cell text', () => {
   test.each(['=SUM(A1:A9)', '+81 3', '-5', '@home', '<b>&amp;</b>', '_x000A_', '𠮷田\n二行目'])(
     '%j is read back unchanged',

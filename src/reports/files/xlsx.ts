@@ -22,8 +22,10 @@ export function readWorkbook(bytes: Uint8Array): Promise<Workbook> {
 
 export async function writeWorkbook(workbook: Workbook): Promise<Uint8Array> {
   // Most of a report is JPEG data, which deflating slows sixfold and reduces by 2%.
-  const buffer = await workbook.xlsx.writeBuffer({ zip: { compression: 'STORE' } });
-  return buffer as unknown as Uint8Array;
+  const output = await workbook.xlsx.writeBuffer({ zip: { compression: 'STORE' } });
+  // Expo's native modules identify a typed array by its constructor name and reject a subclass.
+  const { buffer, byteOffset, byteLength } = output as unknown as Uint8Array;
+  return new Uint8Array(buffer, byteOffset, byteLength);
 }
 
 /** Stores a JPEG in `workbook` and returns its image id. */
