@@ -10,6 +10,7 @@ import {
   type GovernmentValues,
 } from './governmentForm';
 import { isDigits, isPhoneNumber, normalizeAmount, normalizeDigits } from './governmentNumbers';
+import { isJudgedByAnalysis } from './labResults';
 import { hasAsbestos } from './results';
 
 export interface Issue {
@@ -23,11 +24,9 @@ export interface Issue {
 }
 
 export function getSurveyFacts(workType: WorkType, parts: Part[], samples: Sample[]): SurveyFacts {
-  const isAnalysed = ({ evidence, judgement }: Part) =>
-    evidence === 'analysis' && (judgement === 'present' || judgement === 'absent');
   return {
     workType,
-    hasAnalysis: samples.length > 0 || parts.some(isAnalysed),
+    hasAnalysis: samples.length > 0 || parts.some(isJudgedByAnalysis),
     hasAsbestos: parts.some(hasAsbestos),
   };
 }

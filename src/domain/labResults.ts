@@ -15,7 +15,7 @@ import { optionalDate, optionalName } from './fieldSchemas';
 import { isLevelMissing, type FindingChange, type PartSummary } from './findings';
 import type { SampleGroup } from './samples';
 
-const JUDGEMENT_BY_RESULT: Record<SampleResult, Judgement> = {
+export const JUDGEMENT_BY_RESULT: Record<SampleResult, Judgement> = {
   detected: 'present',
   notDetected: 'absent',
 };
@@ -26,7 +26,10 @@ export type LevelChoice = z.infer<typeof levelChoiceSchema>;
 
 type PartGroup = SampleGroup<PartSummary>;
 
-function isJudgedByAnalysis({ judgement, evidence }: PartSummary): boolean {
+export function isJudgedByAnalysis({
+  judgement,
+  evidence,
+}: Pick<PartSummary, 'judgement' | 'evidence'>): boolean {
   return evidence === 'analysis' && (judgement === 'present' || judgement === 'absent');
 }
 

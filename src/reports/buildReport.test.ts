@@ -109,7 +109,11 @@ describe('the preliminary report', () => {
   });
 
   test('lists each sample with its parts and its result, if any', async () => {
-    const parts = buildParts({ sampleId: 'S-10' }, { sampleId: 'S-2' }, { sampleId: 'S-2' });
+    const parts = buildParts(
+      { sampleId: 'S-10', judgement: 'pendingAnalysis' },
+      { sampleId: 'S-2', judgement: 'present' },
+      { sampleId: 'S-2', judgement: 'present' },
+    );
     const samples = [
       buildRecord('sample', {
         sampleId: 'S-2',
@@ -125,6 +129,36 @@ describe('the preliminary report', () => {
       ['S-2', 'Gypsum board', '2, 3', 'Detected', 'Amosite', '15 Apr 2026'],
       ['S-10', 'Gypsum board', '1', 'No result yet'],
     ]);
+  });
+
+  test('marks a part that its sample’s negative result has not decided', async () => {
+    const parts = buildParts(
+      { sampleId: 'S-1', judgement: 'absent' },
+      { sampleId: 'S-1', judgement: 'pendingAnalysis' },
+    );
+    const samples = [buildRecord('sample', { sampleId: 'S-1', result: 'notDetected' })];
+
+    const rows = readRows(await buildTestReport({ parts, samples }), 'Samples and results');
+
+    expect(rows.flat()).toContain('1, 2 (Pending analysis)');
+  });
+
+  test('warns beside the quantities of an undetermined part that has none', async () => {
+    const parts = buildParts({ judgement: 'absent', quantity: 2, quantityUnit: 'm2' }, {});
+
+    const rows = readRows(await buildTestReport({ parts }), 'Quantities by material');
+
+    expect(rows.flat()).toContainEqual(
+      expect.stringContaining('must not be treated as free of asbestos'),
+    );
+  });
+
+  test('says on a map how many parts have no marker', async () => {
+    const workbook = await buildTestReport({ ...SURVEY, plots: SURVEY.plots.slice(2) });
+
+    expect(readRows(workbook, 'Map 1F plan').flat()).toContainEqual(
+      expect.stringContaining('2 parts of this report are on no map'),
+    );
   });
 
   test('keeps a note that looks like a formula as text', async () => {
@@ -180,6 +214,12 @@ describe('a report of one floor', () => {
       'Scope of this report',
       '2F only. Other floors are not covered.',
     ]);
+  });
+
+  test('says so in the title of the asbestos materials', async () => {
+    const rows = readRows(await buildTestReport(SURVEY, { floor: '2F' }), 'Asbestos materials');
+
+    expect(rows[0]).toEqual(['Asbestos materials (2F only)']);
   });
 
   test('leaves out the maps and photos of other floors', async () => {

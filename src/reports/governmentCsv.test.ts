@@ -23,7 +23,7 @@ test('has one row per present or deemed part', () => {
     { judgement: 'deemedPresent', level: 3 },
   );
 
-  expect(exportRows(parts).map((row) => row['箇所番号'])).toEqual(['1', '5']);
+  expect(exportRows(parts).map((row) => row['部位番号'])).toEqual(['1', '5']);
 });
 
 test('combines the project, the form and the part in Japanese', () => {

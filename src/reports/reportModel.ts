@@ -10,9 +10,9 @@ import type {
   Shape,
   User,
 } from '@/domain/entities';
-
 import { isSameFloor } from '@/domain/floors';
 import { groupBy } from '@/domain/groupBy';
+import { listFloors } from '@/domain/rooms';
 
 import type { JpegImage } from './files/jpeg';
 
@@ -46,9 +46,8 @@ export interface ReportScope {
 
 export interface LocationMap {
   drawing: Drawing;
-  plots: Plot[];
   shapes: Shape[];
-  /** The plotted parts, by part number. */
+  /** The part of every marker, by part number, also where it is outside the report's floor. */
   parts: Part[];
 }
 
@@ -66,6 +65,7 @@ export interface ReportModel extends ReportScope {
   parts: Part[];
   samples: Sample[];
   maps: LocationMap[];
+  unplottedCount: number;
   /** In the order of their parts, then oldest first. */
   photos: PartPhoto[];
 }
@@ -77,21 +77,28 @@ export function isAwaitingAnalysis(part: Part): boolean {
   return part.judgement === 'pendingAnalysis' && part.sampleId !== null;
 }
 
+/** Lists the floors that a report can cover, with one spelling of each. */
+export function listReportFloors(parts: Part[]): string[] {
+  return listFloors(parts).filter(
+    (floor, index, floors) => floors.findIndex((other) => isSameFloor(other, floor)) === index,
+  );
+}
+
 function listMaps(records: ProjectRecords, parts: Part[], floor: string | null): LocationMap[] {
   const partIds = new Set(parts.map(({ id }) => id));
-  const partsByNumber = [...parts].sort((first, second) => first.partNumber - second.partNumber);
+  const partsByNumber = [...records.parts].sort(
+    (first, second) => first.partNumber - second.partNumber,
+  );
   const plotsByDrawing = groupBy(records.plots, (plot) => plot.drawingId);
   const shapesByDrawing = groupBy(records.shapes, (shape) => shape.drawingId);
   return records.drawings.flatMap((drawing) => {
-    const plots = plotsByDrawing.get(drawing.id)?.filter((plot) => partIds.has(plot.partId)) ?? [];
+    const plots = plotsByDrawing.get(drawing.id) ?? [];
     const shapes = shapesByDrawing.get(drawing.id) ?? [];
     const hasShapesInScope =
       shapes.length > 0 && (floor === null || isSameFloor(drawing.floor, floor));
-    if (plots.length === 0 && !hasShapesInScope) return [];
+    if (!plots.some((plot) => partIds.has(plot.partId)) && !hasShapesInScope) return [];
     const plottedIds = new Set(plots.map((plot) => plot.partId));
-    return [
-      { drawing, plots, shapes, parts: partsByNumber.filter(({ id }) => plottedIds.has(id)) },
-    ];
+    return [{ drawing, shapes, parts: partsByNumber.filter(({ id }) => plottedIds.has(id)) }];
   });
 }
 
@@ -109,9 +116,10 @@ export function createReportModel(records: ProjectRecords, scope: ReportScope): 
   const isRequest = scope.kind === 'analysisRequest';
   const parts = records.parts.filter(
     (part) =>
-      (scope.floor === null || part.floor === scope.floor) &&
+      (scope.floor === null || isSameFloor(part.floor, scope.floor)) &&
       (!isRequest || isAwaitingAnalysis(part)),
   );
+  const plottedIds = new Set(records.plots.map((plot) => plot.partId));
   return {
     ...scope,
     project: records.project,
@@ -121,6 +129,7 @@ export function createReportModel(records: ProjectRecords, scope: ReportScope): 
     parts,
     samples: records.samples,
     maps: isRequest ? [] : listMaps(records, parts, scope.floor),
+    unplottedCount: parts.filter(({ id }) => !plottedIds.has(id)).length,
     photos: isRequest || !scope.includesPhotos ? [] : listPhotos(records, parts),
   };
 }

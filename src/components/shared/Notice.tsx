@@ -62,6 +62,8 @@ const styles = StyleSheet.create({
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
+    // The touch target is wider than a short label, so it may take part of the gap.
+    marginLeft: -spacing.sm,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },

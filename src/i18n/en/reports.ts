@@ -98,6 +98,7 @@ export const reports = {
     period: '{{from}} to {{to}}',
     openPeriod: 'From {{from}}',
     scope: 'Scope of this report',
+    floorTitle: '{{name}} ({{floor}} only)',
     floorOnly: '{{floor}} only. Other floors are not covered.',
     company: 'Survey company',
     surveyor: 'Surveyor',
@@ -129,6 +130,7 @@ export const reports = {
     withoutQuantity_other: '{{count, number}} parts without a recorded quantity are not included.',
     partNumber: 'Part no.',
     partNumbers: 'Part numbers',
+    differingPart: '{{partNumber}} ({{judgement}})',
     result: 'Result',
     noResult: 'No result yet',
     asbestosTypes: 'Asbestos types',
@@ -136,6 +138,10 @@ export const reports = {
     lab: 'Laboratory',
     analysedOn: 'Analysed on',
     legend: 'Legend',
+    unplotted_one:
+      '{{count, number}} part of this report is on no map. A place without a marker may contain asbestos.',
+    unplotted_other:
+      '{{count, number}} parts of this report are on no map. A place without a marker may contain asbestos.',
     impactArea: 'Impact area, level {{level}}',
     part: 'Location and material',
     details: 'Details',

@@ -29,7 +29,7 @@ export const government: Translation<typeof source> = {
   digitHint: '数字{{digitCount}}桁',
   checkDigitWarning:
     'チェックデジットが一致しません。入力をご確認ください。このままでも出力できます。',
-  issuesTitle_other: '出力前に修正が必要な項目：{{count}}件',
+  issuesTitle_other: '修正が必要な項目：{{count}}件',
   showAllIssues: '{{count}}件すべて表示',
   issue: {
     missing: '{{label}}が未入力です',

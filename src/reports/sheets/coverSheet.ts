@@ -6,6 +6,7 @@ import { CELL_STYLES, JUDGEMENT_STYLES, type CellStyle } from '../layout/cellSty
 import type { SheetWriter } from '../layout/SheetWriter';
 import {
   addUndeterminedWarning,
+  appendFloor,
   createSheet,
   joinLines,
   PARAGRAPH_GAP,
@@ -137,7 +138,7 @@ export function addCoverSheet(context: ReportContext): void {
   });
   writer.addSpace(SECTION_GAP);
   writer.addParagraph(t(`reports.documentTitle.${model.kind}`), CELL_STYLES.coverTitle, 44);
-  writer.addParagraph(model.project.name, CELL_STYLES.coverSubtitle, 28);
+  writer.addParagraph(appendFloor(context, model.project.name), CELL_STYLES.coverSubtitle, 28);
   writer.addParagraph(formatDate(language, createdOn), CELL_STYLES.coverCaption);
   addDetails(context, writer);
   addTotals(context, writer);

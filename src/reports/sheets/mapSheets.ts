@@ -114,6 +114,10 @@ export function addMapSheets(context: ReportContext): void {
       columnWidths: COLUMN_WIDTHS,
     });
     addTitle(writer, t('reports.sheet.mapTitle', { name }));
+    if (model.unplottedCount > 0) {
+      const note = t('reports.sheet.unplotted', { count: model.unplottedCount });
+      writer.addParagraph(note, CELL_STYLES.note);
+    }
     writer.repeatRows(0);
     let partRows = map.parts.map((part) => createPartRow(context, part));
     do {

@@ -23,6 +23,11 @@ export interface ReportContext {
   t: TFunction;
 }
 
+/** Appends the floor of a one-floor report, so that `name` does not read as the whole building. */
+export function appendFloor({ model: { floor }, t }: ReportContext, name: string): string {
+  return floor === null ? name : t('reports.sheet.floorTitle', { name, floor });
+}
+
 export function createSheet(
   { workbook, model, language, t }: ReportContext,
   options: Pick<SheetOptions, 'name' | 'paper' | 'columnWidths'>,

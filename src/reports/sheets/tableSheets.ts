@@ -1,5 +1,8 @@
 /** The sheets that consist of one table. */
+import type { TFunction } from 'i18next';
+
 import type { Part } from '@/domain/entities';
+import { JUDGEMENT_BY_RESULT } from '@/domain/labResults';
 import {
   hasAsbestos,
   isUndetermined,
@@ -16,6 +19,7 @@ import { createPartColumns } from './partColumns';
 import {
   addTitle,
   addUndeterminedWarning,
+  appendFloor,
   createSheet,
   joinLines,
   type ReportContext,
@@ -37,7 +41,7 @@ function addTableSheet<Row>(context: ReportContext, table: TableSheet<Row>): voi
     paper: 'a4Landscape',
     columnWidths: listWidths(columns),
   });
-  addTitle(writer, name);
+  addTitle(writer, appendFloor(context, name));
   if (note) writer.addParagraph(note, CELL_STYLES.note);
   if (table.warnsOfUndetermined) addUndeterminedWarning(context, writer);
   writer.freezeRows(writer.rowCount + 1);
@@ -152,7 +156,20 @@ export function addQuantitiesSheet(context: ReportContext): void {
     ],
     rows,
     note: count > 0 ? t('reports.sheet.withoutQuantity', { count }) : undefined,
+    warnsOfUndetermined: true,
   });
+}
+
+/** Adds the judgement to each part that the sample's result has not decided. */
+function formatPartNumbers(t: TFunction, { parts, sample }: SampleGroup<Part>): string {
+  const expectedJudgement = sample ? JUDGEMENT_BY_RESULT[sample.result] : 'pendingAnalysis';
+  return parts
+    .map(({ partNumber, judgement }) =>
+      judgement === expectedJudgement
+        ? partNumber
+        : t('reports.sheet.differingPart', { partNumber, judgement: t(`judgement.${judgement}`) }),
+    )
+    .join(', ');
 }
 
 /** Adds nothing when no part has a sample ID. */
@@ -179,7 +196,7 @@ export function addSamplesSheet(context: ReportContext): void {
       {
         header: t('reports.sheet.partNumbers'),
         width: 112,
-        getValue: ({ parts }) => parts.map((part) => part.partNumber).join(', '),
+        getValue: (group) => formatPartNumbers(t, group),
       },
       {
         header: t('reports.sheet.result'),

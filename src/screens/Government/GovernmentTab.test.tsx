@@ -144,6 +144,13 @@ test('export says when no part is present or deemed present', async () => {
   expect(screen.getByText(t('government.noRowsMessage'))).toBeOnTheScreen();
 });
 
+test('a survey with only undetermined parts does not read as free of asbestos', async () => {
+  await openGovernmentTab({}, [{ judgement: 'pendingAnalysis' }]);
+
+  expect(await screen.findByText('The survey is not complete')).toBeOnTheScreen();
+  expect(screen.queryByText(t('government.noRowsMessage'))).not.toBeOnTheScreen();
+});
+
 test('the form of an archived project is read-only and can be exported', async () => {
   const app = await openGovernmentTab({});
   await app.api.deleteRecord('project', app.seeded.id);

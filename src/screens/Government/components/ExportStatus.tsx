@@ -7,7 +7,7 @@ import { Notice } from '@/components/shared/Notice';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { Text } from '@/components/shared/Text';
 import type { Issue } from '@/domain/governmentIssues';
-import { hasAsbestos } from '@/domain/results';
+import { countJudgements, hasAsbestos, isUndetermined } from '@/domain/results';
 import { sizes, spacing } from '@/theme/theme';
 
 import type { GovernmentForm } from '../hooks/useGovernmentForm';
@@ -23,6 +23,10 @@ export function ExportStatus({ form }: { form: GovernmentForm }) {
 
   if (issues.length === 0) {
     const count = parts.filter(hasAsbestos).length;
+    if (count === 0 && parts.some(isUndetermined)) {
+      const message = t('government.undeterminedMessage', { ...countJudgements(parts) });
+      return <Notice title={t('government.undeterminedTitle')} message={message} />;
+    }
     return count > 0 ? (
       <Notice
         tone="success"

@@ -7,9 +7,14 @@ import { SegmentedField } from '@/components/shared/form/SegmentedField';
 import { Text } from '@/components/shared/Text';
 import { WORK_TYPES } from '@/domain/entities';
 import { FORM_ITEMS, FORM_SECTIONS, type FormItem } from '@/domain/governmentForm';
+import type { Language } from '@/i18n/i18n';
+import { useLanguage } from '@/i18n/LanguageProvider';
 
 import type { GovernmentForm } from '../hooks/useGovernmentForm';
 import { ItemField } from './ItemField';
+
+/** The width that keeps the longest date on one line. */
+const DATE_FIELD_WIDTHS: Record<Language, number> = { en: 140, ja: 180 };
 
 function isWorkDate({ name }: FormItem): boolean {
   return name === 'workStart' || name === 'workEnd';
@@ -17,6 +22,7 @@ function isWorkDate({ name }: FormItem): boolean {
 
 export function FormSections({ form }: { form: GovernmentForm }) {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const renderItem = (item: FormItem) => <ItemField key={item.name} form={form} item={item} />;
   return FORM_SECTIONS.map((section) => (
     <Card key={section}>
@@ -37,7 +43,9 @@ export function FormSections({ form }: { form: GovernmentForm }) {
               />
             )}
           />
-          <FieldRow>{FORM_ITEMS.filter(isWorkDate).map(renderItem)}</FieldRow>
+          <FieldRow minFieldWidth={DATE_FIELD_WIDTHS[language]}>
+            {FORM_ITEMS.filter(isWorkDate).map(renderItem)}
+          </FieldRow>
         </>
       )}
       {FORM_ITEMS.filter((item) => item.section === section && !isWorkDate(item)).map(renderItem)}

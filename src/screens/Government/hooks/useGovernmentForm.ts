@@ -16,7 +16,7 @@ import {
 } from '@/domain/governmentForm';
 import { getSurveyFacts, listIssues } from '@/domain/governmentIssues';
 import { isProjectReadOnly } from '@/domain/permissions';
-import { countJudgements } from '@/domain/results';
+import { countJudgements, isUndetermined } from '@/domain/results';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
@@ -63,12 +63,11 @@ export function useGovernmentForm(project: Project) {
   const issues = listIssues(values, facts, earliestStart);
 
   async function confirmContents(): Promise<boolean> {
-    const counts = countJudgements(parts);
-    const isIncomplete = counts.unsurveyed + counts.pendingAnalysis > 0;
+    const isIncomplete = parts.some(isUndetermined);
     if (!isIncomplete && facts.hasAsbestos) return true;
     const messages = [
       !facts.hasAsbestos && t('government.noRowsMessage'),
-      isIncomplete && t('government.undeterminedMessage', { ...counts }),
+      isIncomplete && t('government.undeterminedMessage', { ...countJudgements(parts) }),
     ];
     return confirm({
       title: t(isIncomplete ? 'government.undeterminedTitle' : 'government.noRowsTitle'),

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/shared/Notice';
+import { countJudgements } from '@/domain/results';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import {
   MAX_REPORT_PHOTO_COUNT,
   type ProjectRecords,
   type ReportModel,
 } from '@/reports/reportModel';
-import { countOpenParts, countRemoteImages } from '@/repositories/reportData';
+import { countRemoteImages } from '@/repositories/reportData';
 import { useSyncStatus } from '@/store/useSyncStatus';
 
 import { formatOpenParts } from './OpenPartsNotice';
@@ -21,13 +22,11 @@ export function ReportNotices({ records, model }: { records: ProjectRecords; mod
     (database) => countRemoteImages(database, model),
     [model],
   );
-  const openCounts = useLiveQuery(
-    ['plot'],
-    (database) => countOpenParts(database, model.project.id, model.parts),
-    [model],
-  );
   const isRequest = model.kind === 'analysisRequest';
-  const openParts = formatOpenParts(t, openCounts);
+  const openParts = formatOpenParts(t, {
+    unsurveyedCount: countJudgements(model.parts).unsurveyed,
+    unplottedCount: model.unplottedCount,
+  });
   const unconfirmedCount = model.parts.filter((part) => part.version === 0).length;
   const withoutIdCount = records.parts.filter(
     (part) => part.judgement === 'pendingAnalysis' && part.sampleId === null,

@@ -9,11 +9,11 @@ import { SegmentedField } from '@/components/shared/form/SegmentedField';
 import { SwitchField } from '@/components/shared/form/SwitchField';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import type { Project } from '@/domain/entities';
-import { listFloors } from '@/domain/rooms';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { LANGUAGES, type Language } from '@/i18n/i18n';
 import {
   createReportModel,
+  listReportFloors,
   MAX_REPORT_PHOTO_COUNT,
   type ReportModel,
   type SpreadsheetKind,
@@ -54,7 +54,7 @@ export function ReportOptionsSheet({
     () => createReportModel(records, { kind, floor, includesPhotos }),
     [records, kind, floor, includesPhotos],
   );
-  const floors = listFloors(records.parts);
+  const floors = listReportFloors(records.parts);
   const hasScope = kind !== 'analysisRequest';
   const canCreate = model.parts.length > 0 && model.photos.length <= MAX_REPORT_PHOTO_COUNT;
 
