@@ -20,10 +20,7 @@ test('plan', async ({ device, demo, capture, page, t }) => {
   await capture('plan-reorder');
   await device.getButton(t('action.done')).click();
 
-  await page
-    .getByRole('button', { name: /^1\s*\D/ })
-    .first()
-    .click();
+  await device.getButton(new RegExp(`^1\\s*${t('location.ceiling')}`)).click();
   await capture('plan-part');
   await device.getButton(new RegExp(`^${t('partField.materialCategory')}:`)).click();
   await capture('plan-material-picker');

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
 import { Notice } from '@/components/shared/Notice';
+import { PaneFooter } from '@/components/shared/PaneFooter';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { Text } from '@/components/shared/Text';
@@ -164,7 +165,7 @@ function SinglePartForm({ presentation, project, target, onTargetChange, ref }: 
           {fields}
           {deleteButton}
         </ScrollColumn>
-        <View style={styles.paneActions}>{saveButtons}</View>
+        <PaneFooter>{saveButtons}</PaneFooter>
       </Card>
     );
   }
@@ -181,10 +182,4 @@ function SinglePartForm({ presentation, project, target, onTargetChange, ref }: 
 
 const styles = StyleSheet.create({
   paneContent: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  paneActions: {
-    flexDirection: 'row',
-    gap: spacing.sm,
-    padding: spacing.lg,
-    paddingTop: spacing.sm,
-  },
 });

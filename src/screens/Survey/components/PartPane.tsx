@@ -1,11 +1,10 @@
 import { useImperativeHandle, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/shared/Card';
 import { IconTile } from '@/components/shared/ListRow';
+import { PaneFooter } from '@/components/shared/PaneFooter';
 import { Text } from '@/components/shared/Text';
 import { formatPartTitle } from '@/i18n/partLabels';
 import { colors, spacing } from '@/theme/theme';
@@ -50,7 +49,6 @@ function PartEditor({
   onOpenPart,
 }: PaneProps & { opened: OpenedPart; hasTwoColumns: boolean }) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
   const survey = usePartSurvey(opened, { onOpenPart });
   useImperativeHandle(ref, () => ({ confirmDiscard: survey.confirmDiscard }));
 
@@ -65,9 +63,9 @@ function PartEditor({
       </View>
       <PartSurveyForm survey={survey} hasTwoColumns={hasTwoColumns} isOnSurface />
       {!survey.isReadOnly && (
-        <KeyboardStickyView offset={{ opened: bottom + spacing.lg }} style={styles.footer}>
+        <PaneFooter>
           <SaveButtons survey={survey} />
-        </KeyboardStickyView>
+        </PaneFooter>
       )}
     </>
   );
@@ -89,16 +87,6 @@ function Prompt() {
 const styles = StyleSheet.create({
   pane: { flex: 1 },
   header: { padding: spacing.lg, paddingBottom: spacing.sm },
-  footer: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
   prompt: {
     flex: 1,
     alignItems: 'center',
