@@ -67,6 +67,14 @@ test.each([
   expect(await readParts('plan.csv', bytes)).toEqual(buildExpectedParts());
 });
 
+test('a short file with tabs is read between empty lines', async () => {
+  const { rows } = await readCsv(
+    '計画\n\n\n階\t部屋\t部位\t建材\n1F\t事務室\t天井\t石膏ボード\n\n\n\n',
+  );
+
+  expect(rows).toMatchObject([{ rowNumber: 5, part: { room: '事務室' } }]);
+});
+
 test('columns are found in any order', async () => {
   const { rows } = await readCsv('部位,建材,室名,階\n天井,石膏ボード,事務室,2F');
 

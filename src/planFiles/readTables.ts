@@ -15,7 +15,8 @@ export interface Table {
 function readCsv(bytes: Uint8Array): Table {
   const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
   // The parser assumes one kind of line break, and would join rows that end in another.
-  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'));
+  // Trailing empty lines would count against the right delimiter when it guesses one.
+  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n').trimEnd());
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError)
     throw new PlanFileError({ code: 'unclosedQuote', rowNumber: (quoteError.row ?? 0) + 1 });
