@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from '@/components/shared/CardSegment';
@@ -62,11 +62,13 @@ export function SamplesScreen({ route, navigation }: ScreenProps<'Samples'>) {
             onOpen={(sampleId) => navigation.navigate('LabResult', { projectId, sampleId })}
           />
         ) : (
-          <EmptyState
-            icon="package"
-            title={t('samples.emptyTitle')}
-            message={t('samples.emptyMessage')}
-          />
+          <ScrollView>
+            <EmptyState
+              icon="package"
+              title={t('samples.emptyTitle')}
+              message={t('samples.emptyMessage')}
+            />
+          </ScrollView>
         )}
       </View>
     </Screen>
@@ -125,6 +127,8 @@ function SampleList({ groups, onOpen }: SampleListProps) {
         )}
         ListEmptyComponent={<NoResults onClear={clear} />}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
       />
     </>
