@@ -108,6 +108,14 @@ describe('the preliminary report', () => {
     ]);
   });
 
+  test('prints a whole quantity without decimals', async () => {
+    const parts = buildParts({ judgement: 'absent', quantity: 6, quantityUnit: 'piece' });
+
+    const sheet = getSheet(await buildTestReport({ parts }), 'Quantities by material');
+
+    expect(sheet.getCell('G3').numFmt).toMatch(/^#,##0_W;/);
+  });
+
   test('lists each sample with its parts and its result, if any', async () => {
     const parts = buildParts(
       { sampleId: 'S-10', judgement: 'pendingAnalysis' },

@@ -41,6 +41,7 @@ export const CELL_STYLES = {
   centerMuted: { ...text, align: 'center', color: colors.textSecondary },
   right: { ...text, align: 'right' },
   quantity: { ...text, align: 'right', numberFormat: '#,##0.0##_W;;"–"_W' },
+  wholeQuantity: { ...text, align: 'right', numberFormat: '#,##0_W;;"–"_W' },
   legend: { ...text, size: 8 },
   legendCenter: { ...text, size: 8, align: 'center' },
   blank: { size: 9 },

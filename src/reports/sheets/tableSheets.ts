@@ -74,31 +74,20 @@ export function addAsbestosSheet(context: ReportContext): void {
 }
 
 export function addPartsSheet(context: ReportContext): void {
-  const {
-    partNumber,
-    floor,
-    room,
-    location,
-    material,
-    judgement,
-    evidence,
-    level,
-    sampleId,
-    notes,
-  } = createPartColumns(context);
+  const columns = createPartColumns(context);
   addTableSheet(context, {
     name: context.t('reports.sheet.parts'),
     columns: [
-      partNumber,
-      floor,
-      room,
-      location,
-      material,
-      judgement,
-      evidence,
-      level,
-      sampleId,
-      notes,
+      columns.partNumber,
+      columns.floor,
+      columns.room,
+      columns.location,
+      columns.material,
+      columns.judgement,
+      columns.evidence,
+      columns.level,
+      columns.sampleId,
+      columns.notes,
     ],
     rows: context.model.parts,
   });
@@ -128,7 +117,8 @@ export function addQuantitiesSheet(context: ReportContext): void {
     (field): Column<QuantityTotal> => ({
       header: t(`reports.sheet.quantity.${field}`),
       width: 110,
-      style: CELL_STYLES.quantity,
+      style: (row) =>
+        Number.isInteger(row[field]) ? CELL_STYLES.wholeQuantity : CELL_STYLES.quantity,
       getValue: (row) => row[field],
     }),
   );
