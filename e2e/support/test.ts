@@ -10,6 +10,7 @@ import type { Credentials } from '../../dev/server/ApiSession';
 import { type DemoData, seedDemoData } from '../../dev/server/demo/seedDemoData';
 import { type RealServer, startRealServer } from '../../test/realServer';
 import { generateCredentials, type TestCompany } from '../../test/TestCompany';
+import { listSeriousViolations } from './accessibility';
 import { Device } from './Device';
 
 /** Covers the app's transitions, which run in JavaScript where Playwright cannot finish them. */
@@ -26,7 +27,7 @@ interface TestFixtures {
   device: Device;
   /** Signs in on another device. */
   openDevice(account: Credentials, viewport?: { width: number; height: number }): Promise<Device>;
-  /** Writes screenshots/<project>/<name>.png. */
+  /** Writes screenshots/<project>/<name>.png, and scans the screen for accessibility violations. */
   capture(name: string, device?: Device): Promise<void>;
 }
 
@@ -81,6 +82,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await page.screenshot({
         path: path.join(ROOT_DIRECTORY, 'screenshots', testInfo.project.name, `${name}.png`),
       });
+      expect.soft(await listSeriousViolations(page), name).toEqual([]);
     }),
 });
 
