@@ -1,7 +1,12 @@
 import { File, Paths } from 'expo-file-system';
 
+/** Expo leaves `[`, `]` and `|` unencoded, and on Android `java.net.URI` then rejects the URI. */
+export function getDocumentUri(path: string): string {
+  return Paths.join(Paths.document, path).replace(/[[\]|]/g, encodeURIComponent);
+}
+
 export function getDocumentFile(path: string): File {
-  return new File(Paths.document, path);
+  return new File(getDocumentUri(path));
 }
 
 export function createParentDirectory(file: File): void {

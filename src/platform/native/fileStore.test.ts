@@ -79,6 +79,20 @@ test('a missing directory has the size 0', async () => {
   expect(await fileStore.getDirectorySize('project')).toBe(0);
 });
 
+test('getUri encodes the characters that java.net.URI rejects', async () => {
+  expect(await fileStore.getUri('project/[A]|B.pdf')).toBe(
+    'file:///mock/document/project/%5BA%5D%7CB.pdf',
+  );
+});
+
+test('remove deletes a file whose name contains brackets', async () => {
+  await fileStore.writeBytes('project/[A].pdf', BYTES);
+
+  await fileStore.remove('project/[A].pdf');
+
+  expect(await fileStore.getSize('project/[A].pdf')).toBeNull();
+});
+
 test('computeSha256 passes a decoded path without a scheme', async () => {
   await fileStore.computeSha256('project/平面図 100%#1.pdf');
 

@@ -3,7 +3,12 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 
 import type { FileStore } from '../files';
-import { createParentDirectory, getAbsolutePath, getDocumentFile } from './documentPaths';
+import {
+  createParentDirectory,
+  getAbsolutePath,
+  getDocumentFile,
+  getDocumentUri,
+} from './documentPaths';
 
 async function moveFile(source: File, targetPath: string): Promise<void> {
   const target = getDocumentFile(targetPath);
@@ -53,9 +58,10 @@ export const fileStore: FileStore = {
   move: (sourcePath, targetPath) => moveFile(getDocumentFile(sourcePath), targetPath),
 
   async remove(path) {
-    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+    const uri = getDocumentUri(path);
+    const { exists, isDirectory } = Paths.info(uri);
     if (!exists) return;
-    (isDirectory ? new Directory(Paths.document, path) : getDocumentFile(path)).delete();
+    (isDirectory ? new Directory(uri) : new File(uri)).delete();
   },
 
   async removeCacheFile(uri) {
@@ -66,7 +72,7 @@ export const fileStore: FileStore = {
   computeSha256: (path) => BlobUtil.fs.hash(getAbsolutePath(path), 'sha256'),
 
   async getDirectorySize(path) {
-    const directory = new Directory(Paths.document, path);
+    const directory = new Directory(getDocumentUri(path));
     return directory.exists ? (directory.size ?? 0) : 0;
   },
 
