@@ -5,7 +5,7 @@ import type { Database } from './database';
 
 /**
  * Returns a getter that calls `prepare` once per database. Building a Drizzle statement costs about
- * ten times as much as running it, and the Expo driver never finalizes one.
+ * ten times as much as running it.
  */
 export function cacheStatements<Statements>(
   prepare: (database: Database) => Statements,
