@@ -46,7 +46,7 @@ export interface TransferResponse {
   body: string;
 }
 
-/** Streams files to and from the server. A promise rejects only when no response arrived. */
+/** Streams files to and from the server. A promise rejects only when the transfer is incomplete. */
 export interface FileTransport {
   upload(options: UploadOptions): Promise<TransferResponse>;
   /** Writes the response body to `path`, whatever the status. */

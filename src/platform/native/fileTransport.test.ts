@@ -1,6 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 
 import type { UploadOptions } from '../files';
+import { createParentDirectory, getDocumentFile } from './documentPaths';
 import { fileTransport } from './fileTransport';
 
 jest.mock('react-native-blob-util', () => ({
@@ -51,6 +52,12 @@ function buildOptions(overrides: Partial<UploadOptions> = {}): UploadOptions {
   };
 }
 
+function writeDownloadedFile(path: string, byteCount: number): void {
+  const file = getDocumentFile(path);
+  createParentDirectory(file);
+  file.write(new Uint8Array(byteCount));
+}
+
 test('upload sends the fields before the file', () => {
   const task = stubTask();
 
@@ -87,6 +94,28 @@ test('download writes to the document directory', async () => {
   await fileTransport.download(buildOptions());
 
   expect(BlobUtil.config).toHaveBeenLastCalledWith({ path: '/mock/document/files/a' });
+});
+
+test('download resolves when the file holds every received byte', async () => {
+  const task = stubTask();
+  const transfer = fileTransport.download(buildOptions({ path: 'files/complete' }));
+  writeDownloadedFile('files/complete', 200);
+
+  task.reportProgress(200, 200);
+  task.respond(200);
+
+  expect(await transfer).toEqual({ status: 200, body: '' });
+});
+
+test('download rejects when a full disk truncates the file', async () => {
+  const task = stubTask();
+  const transfer = fileTransport.download(buildOptions({ path: 'files/truncated' }));
+  writeDownloadedFile('files/truncated', 150);
+
+  task.reportProgress(200, 200);
+  task.respond(200);
+
+  await expect(transfer).rejects.toThrow('Wrote 150 of 200 received bytes');
 });
 
 test('progress is a fraction of the total', () => {

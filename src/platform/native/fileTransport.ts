@@ -52,12 +52,22 @@ export const fileTransport: FileTransport = {
   },
 
   async download(options) {
-    createParentDirectory(getDocumentFile(options.path));
+    const file = getDocumentFile(options.path);
+    createParentDirectory(file);
+    const reportProgress = createProgressListener(options);
+    let receivedBytes = 0;
     const response = await runTask(options.signal, () =>
       BlobUtil.config({ path: getAbsolutePath(options.path) })
         .fetch('GET', options.url, { Authorization: `Bearer ${options.accessToken}` })
-        .progress(createProgressListener(options)),
+        .progress((transferredBytes, totalBytes) => {
+          receivedBytes = transferredBytes;
+          reportProgress(transferredBytes, totalBytes);
+        }),
     );
+    // On iOS the library ignores write errors, so a full disk leaves a truncated file.
+    if (file.size < receivedBytes) {
+      throw new Error(`Wrote ${file.size} of ${receivedBytes} received bytes`);
+    }
     return { status: response.info().status, body: '' };
   },
 };
