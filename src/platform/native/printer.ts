@@ -6,7 +6,13 @@ import { fileStore } from './fileStore';
 
 export const printer: Printer = {
   async printToPdf({ html, pageWidth, pageHeight, path }) {
-    const { uri } = await printToFileAsync({ html, width: pageWidth, height: pageHeight });
+    const { uri } = await printToFileAsync({
+      html,
+      width: pageWidth,
+      height: pageHeight,
+      // An Android WebView otherwise scales text by the device's font size, which overflows the page.
+      textZoom: 100,
+    });
     try {
       await fileStore.copyFromUri(uri, path);
     } finally {
