@@ -16,7 +16,10 @@ import { useAccount } from './useAccount';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface RecordFormOptions<Subject, Values, Output> {
-  /** Names the form's draft. Remount the form, with a React `key`, when it changes. */
+  /**
+   * Names the form's draft. A project's form takes it from `formatProjectKey`. Remount the form,
+   * with a React `key`, when it changes.
+   */
   draftKey: string;
   /** The live record, or undefined for a new one. */
   record: Subject | undefined;

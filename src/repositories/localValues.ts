@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, like, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { localValues } from '@/db/schema';
@@ -19,6 +19,11 @@ const getStatements = cacheStatements((database) => {
     delete: database.delete(localValues).where(isMatch).prepare(),
   };
 });
+
+/** Returns the key of a draft or preference that is deleted when its project is purged. */
+export function formatProjectKey(projectId: string, name: string): string {
+  return `${projectId}:${name}`;
+}
 
 export function getLocalValue<Value>(
   database: Database,
@@ -41,4 +46,14 @@ export function setLocalValue(
     else statements.upsert.run({ scope, key, value });
     context.transactions.markChanged(scope);
   });
+}
+
+/** Deletes the values under the project's `formatProjectKey` keys. Needs an open transaction. */
+export function deleteProjectValues(context: RepositoryContext, projectId: string): void {
+  context.database
+    .delete(localValues)
+    .where(like(localValues.key, formatProjectKey(projectId, '%')))
+    .returning({ scope: localValues.scope })
+    .all()
+    .forEach(({ scope }) => context.transactions.markChanged(scope));
 }

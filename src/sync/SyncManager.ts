@@ -142,7 +142,14 @@ export class SyncManager {
     try {
       const notify = (notice: SyncNotice): void => this.notify(notice);
       const batchSize = this.hasTimedOut ? SLOW_BATCH_SIZE : MAX_PUSH_CHANGE_COUNT;
-      await exchangeChanges({ context, http: api.http, signal, batchSize, notify });
+      await exchangeChanges({
+        context,
+        http: api.http,
+        signal,
+        batchSize,
+        notify,
+        removeTemporaryFiles: (projectId) => fileTransfers.removeTemporaryFiles(projectId),
+      });
       await fileTransfers.removeUnusedFiles();
       const { lastSyncedAt } = getSyncState(context.database);
       status.setState({ isOnline: true, failure: null, lastSyncedAt });

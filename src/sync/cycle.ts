@@ -21,4 +21,6 @@ export interface Cycle {
   /** The most changes that one push carries. */
   batchSize: number;
   notify(notice: SyncNotice): void;
+  /** Removes the project's files that no record names. Never rejects. */
+  removeTemporaryFiles(projectId: string): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import type { FileStore } from '@/platform/files';
 
-const EXPORT_DIRECTORY = 'exports';
+export const EXPORT_DIRECTORY = 'exports';
 /** File systems allow 255 bytes, and a UTF-16 code unit takes at most three. */
 const MAX_STEM_LENGTH = 72;
 const RESERVED_PATTERN = /[\\/:*?"<>|%#\0-\x1F\x7F]+/g;

@@ -118,6 +118,29 @@ test('an unsaved shot is restored after the app was ended', async () => {
   expect(await screen.findByLabelText(t('camera.preview'))).toBeOnTheScreen();
 });
 
+test('an unsaved shot does not outlive a purge of its project', async () => {
+  const app = await renderApp({
+    role: 'partner',
+    seed: ({ api, account }) =>
+      seedProject(api, { project: { partnerCompanyIds: [account.user.companyId] }, parts: [{}] }),
+  });
+  const { id, name } = app.seeded.project;
+  fakeCamera.isGranted = true;
+  fakeCamera.takePicture = () => app.services.files.addCacheFile(Buffer.from('picture'));
+  await openCamera(name);
+  await press('Take photo');
+  await screen.findByRole('button', { name: 'Retake' });
+
+  await app.api.updateRecord('project', id, { partnerCompanyIds: [] });
+  await app.notifyChange();
+  await waitFor(() => expect(app.services.files.listPaths()).toEqual([]));
+  await app.api.updateRecord('project', id, { partnerCompanyIds: [app.account.user.companyId] });
+  await app.restart();
+  await openCamera(name);
+
+  expect(await screen.findByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
 test('a save on a full disk is reported and can be repeated', async () => {
   const app = await renderCamera();
   await press('Take photo');

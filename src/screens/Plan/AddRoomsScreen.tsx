@@ -23,6 +23,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import type { ScreenProps } from '@/navigation/stack';
+import { formatProjectKey } from '@/repositories/localValues';
 import { addParts, listParts } from '@/repositories/parts';
 import { getPreference, setPreference } from '@/repositories/preferences';
 import { ProjectFooterBar } from '@/screens/Projects/components/ProjectFooterBar';
@@ -40,10 +41,10 @@ export function AddRoomsScreen({ navigation, route }: ScreenProps<'AddRooms'>) {
   const planParts = useLiveQuery(['part'], (database) => listParts(database, projectId), [
     projectId,
   ]);
-  const checklistKey = `roomChecklist:${projectId}`;
+  const checklistKey = formatProjectKey(projectId, 'roomChecklist');
 
   const { control, scroller, submit } = useRecordForm({
-    draftKey: `rooms:${projectId}`,
+    draftKey: formatProjectKey(projectId, 'rooms'),
     record: undefined as Part[] | undefined,
     schema: newRoomsSchema,
     getValues: () => ({

@@ -1,3 +1,5 @@
+import { formatProjectKey } from '@/repositories/localValues';
+
 /** An existing part, or a new one that starts in `floor` and `room`. */
 export interface PartTarget {
   partId?: string;
@@ -7,5 +9,5 @@ export interface PartTarget {
 
 /** The new parts of a project share one draft, so that any "Add part" button restores it. */
 export function getPlannedPartDraftKey(projectId: string, { partId }: PartTarget): string {
-  return `plannedPart:${partId ?? projectId}`;
+  return formatProjectKey(projectId, `plannedPart:${partId ?? 'new'}`);
 }

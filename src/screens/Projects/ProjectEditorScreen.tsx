@@ -18,6 +18,7 @@ import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import type { ScreenProps } from '@/navigation/stack';
 import { useServices } from '@/platform/ServicesContext';
+import { formatProjectKey } from '@/repositories/localValues';
 import { getRecord } from '@/repositories/records';
 import { saveRecord } from '@/repositories/saveRecord';
 import { layout } from '@/theme/layout';
@@ -35,7 +36,7 @@ export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectE
   const { context } = useAccount();
   const project = useLastDefined(useRecord('project', projectId));
   const { control, scroller, submit } = useRecordForm({
-    draftKey: `project:${projectId ?? 'new'}`,
+    draftKey: projectId ? formatProjectKey(projectId, 'project') : 'project:new',
     record: project,
     // The chosen client can be deleted while the form or its draft exists.
     schema: projectSchema.refine(

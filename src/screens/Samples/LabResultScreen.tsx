@@ -23,6 +23,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import type { ScreenProps } from '@/navigation/stack';
+import { formatProjectKey } from '@/repositories/localValues';
 import { listProjectRecords } from '@/repositories/records';
 import { saveLabResult } from '@/repositories/samples';
 import { OutdatedFormNotice } from '@/screens/Survey/components/OutdatedFormNotice';
@@ -64,7 +65,7 @@ function LabResultEditor({
   const isReadOnly = isProjectReadOnly(project);
 
   const { control, scroller, isOutdated, submit, confirmDiscard, discardChanges } = useRecordForm({
-    draftKey: `labResult:${projectId}:${sampleId}`,
+    draftKey: formatProjectKey(projectId, `labResult:${sampleId}`),
     record: sample,
     getValues: (record) =>
       record

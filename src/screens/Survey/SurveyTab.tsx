@@ -37,7 +37,7 @@ export function SurveyTab({ project }: ProjectTabProps) {
 function SurveyPanes({ project, parts }: ProjectTabProps & { parts: PartSummary[] }) {
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
-  const { panePartId, paneRef, openPart } = usePartOpener(parts);
+  const { panePartId, paneRef, openPart } = usePartOpener(project.id, parts);
   return (
     <View style={[styles.panes, isTablet && { paddingBottom: bottom + spacing.lg }]}>
       <View style={isTablet ? styles.listBesidePane : styles.fullList}>

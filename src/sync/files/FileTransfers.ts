@@ -1,3 +1,4 @@
+import { EXPORT_DIRECTORY } from '@/reports/files/exportFile';
 import { runTransaction } from '@/repositories/context';
 import {
   addLocalFile,
@@ -40,6 +41,11 @@ export class FileTransfers {
     return getAccountDirectory(this.dependencies.context.user.id);
   }
 
+  /** Returns the `FileStore` directory for the files of the project's drafts. */
+  getDraftDirectory(projectId: string): string {
+    return `${this.getAccountDirectory()}/drafts/${projectId}`;
+  }
+
   /** Returns the `FileStore` path of `fileKey`, whether or not the file is on the device. */
   getPath(fileKey: string): string {
     return getFilePath(this.dependencies.context, fileKey);
@@ -80,6 +86,14 @@ export class FileTransfers {
   /** Never rejects. */
   removeUnusedFiles(): Promise<void> {
     return this.deleteUnusedFiles().catch((error) => this.reportCleanupError(error));
+  }
+
+  /** Removes the project's draft files and the latest export of any project. Never rejects. */
+  async removeTemporaryFiles(projectId: string): Promise<void> {
+    const { files } = this.dependencies.services;
+    for (const directory of [this.getDraftDirectory(projectId), EXPORT_DIRECTORY]) {
+      await files.remove(directory).catch((error) => this.reportCleanupError(error));
+    }
   }
 
   async stop(): Promise<void> {

@@ -10,10 +10,20 @@ function yieldToEventLoop(): Promise<void> {
 }
 
 /** Pulls until the server has no more. Each page commits with its cursor. */
-export async function pullChanges({ context, http, signal, notify }: Cycle): Promise<void> {
+export async function pullChanges({
+  context,
+  http,
+  signal,
+  notify,
+  removeTemporaryFiles,
+}: Cycle): Promise<void> {
   let page = await pullPage(http, getSyncState(context.database).cursor, signal);
-  const storePage = (): void =>
+
+  async function storePage(): Promise<void> {
+    // The files go before the cursor advances, so that an interrupted removal is repeated.
+    for (const projectId of page.purgedProjectIds) await removeTemporaryFiles(projectId);
     runTransaction(context, () => applyPage(context, page)).forEach(notify);
+  }
 
   while (page.hasMore) {
     // The next page downloads while this one is stored. The yield lets its request leave.
@@ -25,5 +35,5 @@ export async function pullChanges({ context, http, signal, notify }: Cycle): Pro
     if (fetched.status === 'rejected') throw fetched.reason;
     page = fetched.value;
   }
-  storePage();
+  await storePage();
 }

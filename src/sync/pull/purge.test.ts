@@ -1,3 +1,6 @@
+import { writeExportFile } from '@/reports/files/exportFile';
+import { getDraft, saveDraft } from '@/repositories/drafts';
+import { formatProjectKey } from '@/repositories/localValues';
 import { canResend, listNotSentEntries, resendEntry } from '@/repositories/notSent';
 
 import {
@@ -30,6 +33,37 @@ test('an unassigned partner loses the rows and files of the project, and its cli
   expect(device.hasRecord('client', client.id)).toBe(false);
   expect(device.services.files.listPaths()).toEqual([]);
   expect(device.notices).toEqual([{ type: 'purged', projectName: project.name, notSentCount: 0 }]);
+});
+
+test('a purge deletes the drafts of its project and keeps those of another', async () => {
+  const { device, project } = fixture;
+  const keys = [project.id, device.context.createId()].map((id) => formatProjectKey(id, 'rooms'));
+  keys.forEach((key) => saveDraft(device.context, key, 'Office'));
+
+  await setAssigned(false);
+
+  expect(keys.map((key) => getDraft(device.database, key))).toEqual([undefined, 'Office']);
+});
+
+test('a purge removes the draft files of its project and keeps those of another', async () => {
+  const { device, project } = fixture;
+  const paths = [project.id, device.context.createId()].map(
+    (id) => `${device.runtime.fileTransfers.getDraftDirectory(id)}/shot.jpg`,
+  );
+  for (const path of paths) await device.services.files.writeBytes(path, Uint8Array.of(1));
+
+  await setAssigned(false);
+
+  expect(device.services.files.listPaths()).toEqual([paths[1]]);
+});
+
+test('a purge removes the latest export', async () => {
+  const { files } = fixture.device.services;
+  await writeExportFile(files, 'report.xlsx', Uint8Array.of(1));
+
+  await setAssigned(false);
+
+  expect(files.listPaths()).toEqual([]);
 });
 
 test('the offline work of an unassigned partner is under Not sent, with its files', async () => {

@@ -7,7 +7,7 @@ import { formatRecordKey } from '@/domain/changes';
 import type { RepositoryContext } from '@/repositories/context';
 import { getUser } from '@/repositories/directory';
 import { listLocalFiles, updateLocalFile } from '@/repositories/localFiles';
-
+import { deleteProjectValues } from '@/repositories/localValues';
 import { getRecord } from '@/repositories/records';
 import { markEntriesPurged, moveToNotSent } from '@/repositories/replica/notSentEntries';
 import { clearPartCache } from '@/repositories/replica/partCache';
@@ -17,7 +17,10 @@ import { getRow } from '@/repositories/replica/rows';
 import type { SyncNotice } from '../cycle';
 import { preserveRecord } from './preserveRecord';
 
-/** Moves the project's unsent work to Not sent, then deletes its rows. Its files become unused. */
+/**
+ * Moves the project's unsent work to Not sent, then deletes its rows and drafts. Its files become
+ * unused.
+ */
 export function purgeProject(context: RepositoryContext, projectId: string): SyncNotice[] {
   const { database } = context;
   const project = getRecord(database, 'project', projectId);
@@ -29,6 +32,7 @@ export function purgeProject(context: RepositoryContext, projectId: string): Syn
     groupByRecord(changes).map((group) => ({ changes: group, cause: { reason: 'purged' } })),
   );
   deleteProjectRows(context, projectId);
+  deleteProjectValues(context, projectId);
   clearPartCache(context.database);
 
   const notSentCount = markEntriesPurged(context, projectId);

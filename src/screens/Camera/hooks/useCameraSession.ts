@@ -28,7 +28,7 @@ export function useCameraSession(
   const services = useServices();
   const { clock, pickers, reporter } = services;
   const { user } = useAccount();
-  const draft = usePhotoDraft(part.id);
+  const draft = usePhotoDraft(part);
   const [board, updateBoard] = useBoardSettings();
   const { savePhoto, captureHost } = usePhotoSaver(part, draft);
   const { shot } = draft;

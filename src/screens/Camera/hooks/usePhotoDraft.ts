@@ -1,10 +1,11 @@
 import { removeCacheFiles } from '@/components/files/removeCacheFiles';
 import { PHOTO_FORMAT } from '@/config/images';
-import type { Instant } from '@/domain/entities';
+import type { Instant, Part } from '@/domain/entities';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/platform/ServicesContext';
 import { deleteDraft, getDraft, saveDraft } from '@/repositories/drafts';
+import { formatProjectKey } from '@/repositories/localValues';
 
 /** An upright, reduced photo without a board, which awaits Retake or Save. */
 export interface Shot {
@@ -29,12 +30,12 @@ export interface PhotoDraft extends StoredDraft {
 }
 
 /** The free line and the unsaved shot of a part. Both survive a cleared cache and a restart. */
-export function usePhotoDraft(partId: string): PhotoDraft {
+export function usePhotoDraft({ id: partId, projectId }: Part): PhotoDraft {
   const services = useServices();
   const { files, images, createId } = services;
   const { context, fileTransfers } = useAccount();
-  const key = `camera:${partId}`;
-  const directory = `${fileTransfers.getAccountDirectory()}/camera/${partId}`;
+  const key = formatProjectKey(projectId, `camera:${partId}`);
+  const directory = `${fileTransfers.getDraftDirectory(projectId)}/camera/${partId}`;
   const readDraft = () => getDraft<StoredDraft>(context.database, key) ?? { freeLine: '' };
   const draft = useLiveQuery(['draft'], readDraft, [key]);
 

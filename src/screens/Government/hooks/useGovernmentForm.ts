@@ -26,6 +26,7 @@ import { CSV_MIME } from '@/reports/files/csv';
 import { writeExportFile } from '@/reports/files/exportFile';
 import { buildGovernmentCsv } from '@/reports/governmentCsv';
 import { saveGovReport } from '@/repositories/govReports';
+import { formatProjectKey } from '@/repositories/localValues';
 import { listParts } from '@/repositories/parts';
 import { getRecord, listProjectRecords } from '@/repositories/records';
 
@@ -52,7 +53,7 @@ export function useGovernmentForm(project: Project) {
   const earliestStart = record ? null : toCalendarDate(clock.now());
   const schema = createGovernmentSchema(earliestStart);
   const { control, scroller, isDirty, submit } = useRecordForm({
-    draftKey: `govReport:${project.id}`,
+    draftKey: formatProjectKey(project.id, 'govReport'),
     record,
     schema,
     getValues: (source) => getGovernmentValues(source, { project, client, samples }, user),

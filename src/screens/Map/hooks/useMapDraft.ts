@@ -10,11 +10,12 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useServices } from '@/platform/ServicesContext';
 import { deleteDraft, getDraft, saveDraft } from '@/repositories/drafts';
+import { formatProjectKey } from '@/repositories/localValues';
 import { runTransaction } from '@/repositories/records';
 import { saveShapeEdits } from '@/repositories/shapes';
 
-function getDraftKey({ id }: Drawing): string {
-  return `map:${id}`;
+function getDraftKey({ id, projectId }: Drawing): string {
+  return formatProjectKey(projectId, `map:${id}`);
 }
 
 export function useHasMapDraft(drawing: Drawing): boolean {

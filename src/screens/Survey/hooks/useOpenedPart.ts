@@ -2,6 +2,7 @@ import type { Part } from '@/domain/entities';
 import { isProjectReadOnly } from '@/domain/permissions';
 import { useLastDefined } from '@/hooks/useLastDefined';
 import { useRecord } from '@/hooks/useRecord';
+import { formatProjectKey } from '@/repositories/localValues';
 
 export interface OpenedPart {
   part: Part;
@@ -10,8 +11,8 @@ export interface OpenedPart {
   isReadOnly: boolean;
 }
 
-export function getPartDraftKey(partId: string): string {
-  return `partSurvey:${partId}`;
+export function getPartDraftKey(projectId: string, partId: string): string {
+  return formatProjectKey(projectId, `partSurvey:${partId}`);
 }
 
 /** Returns undefined when the part was never on this device, or its project has left it. */

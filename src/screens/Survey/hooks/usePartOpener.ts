@@ -12,7 +12,7 @@ export interface PartPaneHandle {
 }
 
 /** Opens a part in the pane beside the list when two panes fit, and otherwise on its own screen. */
-export function usePartOpener(parts: PartSummary[]) {
+export function usePartOpener(projectId: string, parts: PartSummary[]) {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const paneRef = useRef<PartPaneHandle>(null);
@@ -22,7 +22,7 @@ export function usePartOpener(parts: PartSummary[]) {
 
   const openScreen = (partId: string) => navigation.navigate('PartSurvey', { partId });
   usePaneHandover(
-    panePartId && getPartDraftKey(panePartId),
+    panePartId && getPartDraftKey(projectId, panePartId),
     () => panePartId && openScreen(panePartId),
   );
 

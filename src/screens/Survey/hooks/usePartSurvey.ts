@@ -32,7 +32,7 @@ export function usePartSurvey(opened: OpenedPart, { onOpenPart, onFinished }: Pa
   const [openedAt] = useState(() => context.clock.now().getTime());
 
   const recordForm = useRecordForm({
-    draftKey: getPartDraftKey(part.id),
+    draftKey: getPartDraftKey(part.projectId, part.id),
     record: part,
     getValues: (record = part) => getPartSurveyValues(record),
     schema: partSurveySchema,
