@@ -165,7 +165,7 @@ describe('the preliminary report', () => {
     const workbook = await buildTestReport({ ...SURVEY, plots: SURVEY.plots.slice(2) });
 
     expect(readRows(workbook, 'Map 1F plan').flat()).toContainEqual(
-      expect.stringContaining('2 parts of this report are on no map'),
+      expect.stringContaining('2 parts are on no map'),
     );
   });
 

@@ -139,9 +139,9 @@ export const reports = {
     analysedOn: 'Analysed on',
     legend: 'Legend',
     unplotted_one:
-      '{{count, number}} part of this report is on no map. A place without a marker may contain asbestos.',
+      '{{count, number}} part is on no map. A place without a marker may contain asbestos.',
     unplotted_other:
-      '{{count, number}} parts of this report are on no map. A place without a marker may contain asbestos.',
+      '{{count, number}} parts are on no map. A place without a marker may contain asbestos.',
     impactArea: 'Impact area, level {{level}}',
     part: 'Location and material',
     details: 'Details',

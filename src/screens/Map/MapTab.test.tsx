@@ -65,3 +65,13 @@ test('the shared PDF embeds the map as a data URI', async () => {
     `src="data:image/jpeg;base64,${btoa('captured view')}"`,
   );
 });
+
+test('the shared PDF says how many parts have no marker', async () => {
+  const { services } = await openMapTab();
+
+  await press('Share as PDF');
+
+  await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
+  const html = Buffer.from(services.sharing.sharedFiles[0]!.bytes).toString();
+  expect(html).toContain('2 parts are on no map');
+});

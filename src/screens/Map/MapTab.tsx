@@ -77,7 +77,12 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
             onChange={onSelect}
           />
         </View>
-        <SharePdfButton projectName={project.name} drawing={drawing} markers={markers} />
+        <SharePdfButton
+          projectName={project.name}
+          drawing={drawing}
+          markers={markers}
+          unplottedCount={unplottedCount}
+        />
       </View>
       {!isReadOnly && <DraftNotice drawing={drawing} onOpen={openEditor} />}
       <Card isList style={styles.fill}>

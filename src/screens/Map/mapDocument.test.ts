@@ -11,6 +11,7 @@ const DOCUMENT: MapDocument = {
   date: '1 May 2026',
   imageUri: 'data:image/jpeg;base64,AAAA',
   parts: [],
+  unplottedCount: 0,
 };
 
 test('markup in names and rooms stays text', () => {
@@ -27,6 +28,10 @@ test('the legend gives the judgement and level of a part', () => {
   const parts = [buildRecord('part', { judgement: 'present', level: 1 })];
 
   expect(buildMapHtml({ ...DOCUMENT, parts })).toContain('1F Office · Asbestos present · Level 1');
+});
+
+test('a project whose parts are all plotted gets no note about missing markers', () => {
+  expect(buildMapHtml(DOCUMENT)).not.toContain('on no map');
 });
 
 test('a list of parts that would not fit beside the map follows it', () => {

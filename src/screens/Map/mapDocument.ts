@@ -26,6 +26,8 @@ export interface MapDocument {
   /** A data URI, because the iOS printer does not load `file://` images. */
   imageUri: string;
   parts: Part[];
+  /** The project's parts that have no marker on any drawing. */
+  unplottedCount: number;
 }
 
 // WebKit prints CSS pixels larger than Chromium does, so the first page stays under 1,050 px high.
@@ -38,6 +40,7 @@ const STYLE = `
   .page { padding: 8px 40px 0; }
   header, .key { display: flex; flex-wrap: wrap; align-items: baseline; gap: 4px 24px; font-size: 15px; }
   header time { margin-left: auto; }
+  .note { margin: 4px 0 0; }
   main { display: flex; gap: 24px; margin-top: 16px; }
   .map { flex: 1; min-width: 0; text-align: center; }
   img { max-width: 100%; max-height: 840px; vertical-align: top; }
@@ -85,6 +88,7 @@ export function buildMapHtml({
   date,
   imageUri,
   parts,
+  unplottedCount,
 }: MapDocument): string {
   const sortedParts = [...parts].sort((first, second) => first.partNumber - second.partNumber);
   const partList = `<h2>${t('map.pdf.parts')}</h2>${sortedParts.map((part) => renderPart(t, part)).join('')}`;
@@ -100,6 +104,7 @@ export function buildMapHtml({
     <span>${escapeHtml(projectName)} · ${escapeHtml(drawingName)}</span>
     <time>${t('map.pdf.date', { date })}</time>
   </header>
+  ${unplottedCount > 0 ? `<p class="note">${t('reports.sheet.unplotted', { count: unplottedCount })}</p>` : ''}
   <main><div class="map"><img src="${imageUri}" alt="">${renderKey(t)}</div>${hasSideList ? `<aside>${partList}</aside>` : ''}</main>
 </div>
 ${hasAppendix ? `<div class="appendix">${partList}</div>` : ''}

@@ -19,9 +19,15 @@ interface SharePdfButtonProps {
   projectName: string;
   drawing: Drawing;
   markers: Marker[];
+  unplottedCount: number;
 }
 
-export function SharePdfButton({ projectName, drawing, markers }: SharePdfButtonProps) {
+export function SharePdfButton({
+  projectName,
+  drawing,
+  markers,
+  unplottedCount,
+}: SharePdfButtonProps) {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
   const { language } = useLanguage();
@@ -39,6 +45,7 @@ export function SharePdfButton({ projectName, drawing, markers }: SharePdfButton
       date: formatDate(language, clock.now().toISOString()),
       imageUri: `data:image/jpeg;base64,${fromByteArray(bytes)}`,
       parts: [...new Set(markers.map(({ part }) => part))],
+      unplottedCount,
     });
     const path = await prepareExportPath(
       files,
