@@ -8,6 +8,7 @@ import { readPlanFile } from './readPlanFile';
 import { writePlanFile } from './writePlanFile';
 
 const HEADER = 'Floor,Room,Location,Material,Action,Samples';
+const TITLE_LINES = 'Survey plan\n'.repeat(12);
 const PLAN_CSV = readFileSync(getFixturePath('plan.csv'), 'utf8');
 
 function buildExpectedParts(boilerRoom = 'Boiler room', office = 'Office') {
@@ -59,6 +60,7 @@ test.each([
     'semicolons under a title',
     Buffer.from(`Survey plan, draft\n\n${PLAN_CSV.replaceAll(',', ';')}`),
   ],
+  ['commas under many title lines', Buffer.from(TITLE_LINES + PLAN_CSV)],
   ['an extra column', Buffer.from(PLAN_CSV.replace(/^(?=.)/gm, 'Memo,'))],
   ['blanks from merged cells', Buffer.from(PLAN_CSV.replace('1F,Boiler room,Pipe', ',,Pipe'))],
   ['ditto marks', Buffer.from(PLAN_CSV.replace('1F,Boiler room,Pipe', '〃,同上,Pipe'))],
@@ -115,6 +117,12 @@ test.each([
   [HEADER, { code: 'noRows' }],
 ])('the file %j is rejected', async (text, failure) => {
   await expect(readCsv(text)).rejects.toMatchObject({ failure });
+});
+
+test.each(['\t', ';'])('many title lines above %j give unknownDelimiter', async (delimiter) => {
+  const text = TITLE_LINES + PLAN_CSV.replaceAll(',', delimiter);
+
+  await expect(readCsv(text)).rejects.toMatchObject({ failure: { code: 'unknownDelimiter' } });
 });
 
 test('a damaged workbook is rejected', async () => {

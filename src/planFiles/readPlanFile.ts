@@ -98,6 +98,8 @@ export async function readPlanFile(fileName: string, bytes: Uint8Array): Promise
   const headers = (await readTables(fileName, bytes)).flatMap((table) => findHeader(table) ?? []);
   // A sheet that lacks one column is a plan with a mistake, and skipping it would lose its parts.
   const planHeaders = headers.filter((header) => header.missingColumns.length <= 1);
+  if (planHeaders.length === 0 && headers.some(({ table }) => table.isDelimiterAssumed))
+    throw new PlanFileError({ code: 'unknownDelimiter' });
   const missingColumns =
     planHeaders.length === 0
       ? (pickBestHeader(headers)?.missingColumns ?? [...REQUIRED_COLUMNS])

@@ -10,6 +10,8 @@ export interface Table {
   name: string;
   /** Index 0 is row 1. A merged range repeats its text in each of its cells. */
   rows: string[][];
+  /** True when the first ten lines of a CSV file showed no delimiter, and a comma was assumed. */
+  isDelimiterAssumed?: boolean;
 }
 
 function readCsv(bytes: Uint8Array): Table {
@@ -20,7 +22,8 @@ function readCsv(bytes: Uint8Array): Table {
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError)
     throw new PlanFileError({ code: 'unclosedQuote', rowNumber: (quoteError.row ?? 0) + 1 });
-  return { name: '', rows: data };
+  const isDelimiterAssumed = errors.some((error) => error.code === 'UndetectableDelimiter');
+  return { name: '', rows: data, isDelimiterAssumed };
 }
 
 function readCellText({ value, result, text }: Cell): string {
