@@ -40,7 +40,7 @@ const STYLE = `
   .page { padding: 8px 40px 0; }
   header, .key { display: flex; flex-wrap: wrap; align-items: baseline; gap: 4px 24px; font-size: 15px; }
   header time { margin-left: auto; }
-  .note { margin: 4px 0 0; }
+  .note { margin: 8px 0 0; text-align: left; }
   main { display: flex; gap: 24px; margin-top: 16px; }
   .map { flex: 1; min-width: 0; text-align: center; }
   img { max-width: 100%; max-height: 840px; vertical-align: top; }
@@ -94,6 +94,10 @@ export function buildMapHtml({
   const partList = `<h2>${t('map.pdf.parts')}</h2>${sortedParts.map((part) => renderPart(t, part)).join('')}`;
   const hasAppendix = parts.length > MAX_SIDE_PART_COUNT;
   const hasSideList = parts.length > 0 && !hasAppendix;
+  const note =
+    unplottedCount > 0
+      ? `<p class="note">${t('reports.sheet.unplotted', { count: unplottedCount })}</p>`
+      : '';
   return `<!doctype html>
 <html lang="${language}">
 <head><meta charset="utf-8"><title>${t('map.title')}</title><style>${STYLE}</style></head>
@@ -104,8 +108,7 @@ export function buildMapHtml({
     <span>${escapeHtml(projectName)} · ${escapeHtml(drawingName)}</span>
     <time>${t('map.pdf.date', { date })}</time>
   </header>
-  ${unplottedCount > 0 ? `<p class="note">${t('reports.sheet.unplotted', { count: unplottedCount })}</p>` : ''}
-  <main><div class="map"><img src="${imageUri}" alt="">${renderKey(t)}</div>${hasSideList ? `<aside>${partList}</aside>` : ''}</main>
+  <main><div class="map"><img src="${imageUri}" alt="">${renderKey(t)}${note}</div>${hasSideList ? `<aside>${partList}</aside>` : ''}</main>
 </div>
 ${hasAppendix ? `<div class="appendix">${partList}</div>` : ''}
 </body>
