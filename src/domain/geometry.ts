@@ -92,7 +92,7 @@ export function isInsidePolygon([x, y]: Point, polygon: Point[]): boolean {
   return crossedEdges.length % 2 === 1;
 }
 
-function getBounds(points: Point[]): Bounds {
+export function getBounds(points: Point[]): Bounds {
   'worklet';
   const xs = points.map(([x]) => x);
   const ys = points.map(([, y]) => y);
