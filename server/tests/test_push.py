@@ -35,6 +35,23 @@ def test_update_changes_only_the_fields_of_its_payload(
     assert updated_part == part | expected_changes | {"updatedAt": updated_part["updatedAt"]}
 
 
+def test_one_push_updates_different_fields_of_each_record(admin: Device) -> None:
+    first_id = admin.create("client", phone="03-1111-1111", address="東京都")
+    second_id = admin.create("client", phone="06-2222-2222", address="大阪府")
+
+    admin.apply(
+        build_change("client", first_id, "update", {"phone": None}),
+        build_change("client", second_id, "update", {"address": "京都府"}),
+    )
+
+    clients = admin.pull().records["client"]
+    assert (clients[first_id]["phone"], clients[first_id]["address"]) == (None, "東京都")
+    assert (clients[second_id]["phone"], clients[second_id]["address"]) == (
+        "06-2222-2222",
+        "京都府",
+    )
+
+
 def test_changes_of_one_push_see_their_predecessors(admin: Device) -> None:
     client = build_create("client")
     project = build_create("project", clientId=client["entityId"])

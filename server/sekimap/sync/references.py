@@ -5,7 +5,7 @@ from sekimap.models import Base, Company, StoredFile, User
 from sekimap.sync.entities import ENTITY_BY_MODEL, GOV_REPORT, EditableEntity, Reference
 from sekimap.sync.rows import Row
 from sekimap.sync.schemas import Change
-from sekimap.sync.working_set import WorkingSet, list_ids
+from sekimap.sync.working_set import WorkingSet, list_ids, list_valid_ids
 
 
 class References:
@@ -37,7 +37,7 @@ class References:
 
     def check_targets(self, entity: EditableEntity, row: Row) -> None:
         for reference in entity.references:
-            for target_id in list_ids(row[reference.column_name]):
+            for target_id in list_valid_ids(row[reference.column_name]):
                 if not self._is_valid_target(reference, target_id, row):
                     raise build_reference_error(ErrorCode.INVALID_REFERENCE, reference)
 

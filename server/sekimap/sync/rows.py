@@ -4,12 +4,14 @@ from collections.abc import Collection
 from functools import cache
 from typing import Any
 
-from pydantic_core import to_json
+from pydantic_core import from_json, to_json
 from sqlalchemy import (
     JSON,
     ColumnElement,
     Table,
+    TableValuedAlias,
     Text,
+    Update,
     Uuid,
     any_,
     bindparam,
@@ -18,6 +20,7 @@ from sqlalchemy import (
     literal,
     literal_column,
     select,
+    update,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 
@@ -38,17 +41,22 @@ def match_ids(column: Any, ids: Collection[str]) -> ColumnElement[bool]:
 
 def read_rows(model: type[Base], *conditions: ColumnElement[bool]) -> list[Row]:
     table = model.__table__
-    query = select(func.json_agg(table.table_valued())).select_from(table).where(*conditions)
-    return db.session.scalar(query) or []
+    document = cast(func.json_agg(table.table_valued()), Text)
+    query = select(document).select_from(table).where(*conditions)
+    rows: list[Row] = from_json(db.session.scalar(query) or "[]")
+    return rows
+
+
+def build_row_source(table: Table) -> TableValuedAlias:
+    """Takes the parameter `rows_json`. A column that a row lacks becomes null."""
+    document = cast(bindparam("rows_json", type_=Text), JSON)
+    source = func.json_populate_recordset(literal_column(f"NULL::{table.name}"), document)
+    return source.table_valued(*table.columns.keys())
 
 
 @cache
 def build_bulk_insert(table: Table) -> Insert:
-    """Takes the parameter `rows_json`. A column that a row lacks becomes null."""
-    document = cast(bindparam("rows_json", type_=Text), JSON)
-    names = table.columns.keys()
-    source = func.json_populate_recordset(literal_column(f"NULL::{table.name}"), document)
-    return insert(table).from_select(names, select(source.table_valued(*names)))
+    return insert(table).from_select(table.columns.keys(), select(build_row_source(table)))
 
 
 @cache
@@ -61,7 +69,13 @@ def build_bulk_upsert(table: Table) -> Insert:
     ).execution_options(preserve_rowcount=True)
 
 
-def execute_with_rows(statement: Insert, rows: list[Row]) -> int:
+def build_bulk_update(table: Table, column_names: list[str]) -> Update:
+    source = build_row_source(table)
+    values = {name: source.c[name] for name in column_names}
+    return update(table).where(table.c.id == source.c.id).values(values)
+
+
+def execute_with_rows(statement: Insert | Update, rows: list[Row]) -> int:
     """Returns the number of rows written."""
     if not rows:
         return 0
@@ -77,4 +91,21 @@ def upsert_rows(model: type[Base], rows: list[Row]) -> None:
     """Writes the rows of one company, whose counter the transaction has locked."""
     if execute_with_rows(build_bulk_upsert(model.__table__), rows) != len(rows):
         # Another company created one of these ids meanwhile. A retry refuses only that change.
+        raise ApiError(ErrorCode.UNAVAILABLE)
+
+
+def update_rows(model: type[Base], changes: list[tuple[Row, Row]]) -> None:
+    """Replaces each stored row with its successor. Sends only the columns that differ in a pair."""
+    if not changes:
+        return
+    all_names = model.__table__.columns.keys()
+    column_names = [
+        name
+        for name in all_names
+        if any(row.get(name) != stored_row[name] for stored_row, row in changes)
+    ]
+    sent_names = ["id", *column_names]
+    rows = [{name: row.get(name) for name in sent_names} for _, row in changes]
+    if execute_with_rows(build_bulk_update(model.__table__, column_names), rows) != len(rows):
+        # A row was removed after it was read. A retry refuses only that change.
         raise ApiError(ErrorCode.UNAVAILABLE)

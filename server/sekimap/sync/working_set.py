@@ -9,7 +9,7 @@ from sekimap.models import Base, Company, Project, StoredFile, User
 from sekimap.schemas import ID_PATTERN
 from sekimap.sync.entities import EDITABLE_ENTITIES, ENTITY_BY_NAME, EditableEntity, list_dependents
 from sekimap.sync.revisions import allocate_revisions
-from sekimap.sync.rows import Row, match_ids, read_rows, upsert_rows
+from sekimap.sync.rows import Row, match_ids, read_rows, update_rows, upsert_rows
 from sekimap.sync.schemas import Change
 
 Model = type[Base]
@@ -18,8 +18,15 @@ ID_REGEX = re.compile(ID_PATTERN)
 
 def list_ids(value: Any) -> list[str]:
     """Returns the well-formed ids in the value of a reference, which may be unvalidated."""
+    if value is None:
+        return []
     values = value if isinstance(value, list) else [value]
     return [item for item in values if isinstance(item, str) and ID_REGEX.fullmatch(item)]
+
+
+def list_valid_ids(value: str | list[str] | None) -> list[str]:
+    """Returns the ids in the value of a reference that is stored or validated."""
+    return [value] if isinstance(value, str) else value or []
 
 
 class WorkingSet:
@@ -54,12 +61,13 @@ class WorkingSet:
 
     def write(self, owner_company_id: str) -> None:
         for entity in EDITABLE_ENTITIES:
-            rows = list(self.changed_rows[entity.model].values())
-            if rows:
-                revisions = allocate_revisions(owner_company_id, len(rows))
-                for row, revision in zip(rows, revisions, strict=True):
+            changes = self.list_changes(entity.model)
+            if changes:
+                revisions = allocate_revisions(owner_company_id, len(changes))
+                for (_, row), revision in zip(changes, revisions, strict=True):
                     row["revision"] = revision
-                upsert_rows(entity.model, rows)
+                update_rows(entity.model, [(stored, row) for stored, row in changes if stored])
+                upsert_rows(entity.model, [row for stored, row in changes if not stored])
             if entity.model is Project:
                 # Files reference projects, and the remaining entities reference files.
                 upsert_rows(StoredFile, list(self.changed_rows[StoredFile].values()))
@@ -91,6 +99,6 @@ class WorkingSet:
             self._load(entity.model, "id", ids[entity.model])
             for row in self.stored_rows[entity.model].values():
                 for reference in entity.references:
-                    ids[reference.target].update(list_ids(row[reference.column_name]))
+                    ids[reference.target].update(list_valid_ids(row[reference.column_name]))
         for model in (StoredFile, User, Company):
             self._load(model, "id", ids[model])
