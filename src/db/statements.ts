@@ -22,11 +22,15 @@ function isStoredAsIs({ dataType }: SQLiteColumn): boolean {
   return dataType === 'string' || dataType === 'number';
 }
 
-/** Prepares an upsert whose parameters are named after the columns of `table`. */
+/**
+ * Prepares an upsert whose parameters are named after the columns of `table`. An existing row takes
+ * the parameters, except in the columns that `conflictValues` computes.
+ */
 export function prepareUpsert(
   database: Database,
   table: SQLiteTable,
   keyColumns: SQLiteColumn[],
+  conflictValues: Record<string, SQL> = {},
 ): { run(row: object): unknown } {
   const values: Record<string, Placeholder | SQL> = {};
   const set: Record<string, SQL> = {};
@@ -39,7 +43,7 @@ export function prepareUpsert(
   const statement = database
     .insert(table)
     .values(values)
-    .onConflictDoUpdate({ target: keyColumns, set })
+    .onConflictDoUpdate({ target: keyColumns, set: { ...set, ...conflictValues } })
     .prepare();
   return { run: (row) => statement.run(row as Record<string, unknown>) };
 }

@@ -16,7 +16,7 @@ import { runTransaction, type RepositoryContext, type TableName } from './contex
 import { getBaseRecord, type BaseRecord } from './replica/baseRecords';
 import { applyChanges, listAllChildKeys, refreshRowAndChildren } from './replica/localView';
 import {
-  deleteChange,
+  deleteChanges,
   groupByRecord,
   listChanges,
   listRecordChanges,
@@ -79,7 +79,7 @@ export function keepServer(context: RepositoryContext, key: RecordKey): void {
   runTransaction(context, () => {
     const changes = listRecordChanges(context.database, key);
     if (changes[0]?.state !== 'conflict') return;
-    changes.forEach((change) => deleteChange(context, change));
+    deleteChanges(context, changes);
     refreshRowAndChildren(context, key);
   });
 }

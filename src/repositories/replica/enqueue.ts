@@ -12,7 +12,7 @@ import {
   refreshRowAndChildren,
 } from './localView';
 import { advanceVersion, getOwnVersions } from './ownVersions';
-import { deleteChange, listRecordChanges, saveChange } from './queue';
+import { deleteChanges, listRecordChanges, saveChange } from './queue';
 import { isLinked } from './rows';
 
 /**
@@ -44,9 +44,11 @@ export function enqueueEdit(
     saveChange(context, { ...metadata, ...nextEdit, id: context.createId() });
   } else if (lastChange.op === 'create' && nextEdit.op === 'delete') {
     // The record never left the device, and so neither did its children.
-    [key, ...listAllChildKeys(database, key)]
-      .flatMap((unsentKey) => listRecordChanges(database, unsentKey))
-      .forEach((change) => deleteChange(context, change));
+    const unsentKeys = [key, ...listAllChildKeys(database, key)];
+    deleteChanges(
+      context,
+      unsentKeys.flatMap((unsentKey) => listRecordChanges(database, unsentKey)),
+    );
   } else {
     saveChange(context, { ...lastChange, ...metadata, ...mergeEdits(lastChange, nextEdit) });
   }

@@ -64,15 +64,15 @@ function hasPendingRemoval(database: Database, key: RecordKey): boolean {
   return lastChange !== undefined && isRemoval(lastChange);
 }
 
-/** Rebuilds the row from `base`, and keeps `base` only while the two differ. */
+/** Rebuilds the row from `base` and the record's `changes`, and keeps `base` only while the two differ. */
 export function refreshRow(
   context: RepositoryContext,
   key: RecordKey,
   base: BaseRecord | undefined = getBaseRecord(context.database, key),
+  changes: PendingChange[] = listRecordChanges(context.database, key),
 ): void {
   if (!base) return;
   const { database } = context;
-  const changes = listRecordChanges(database, key);
   if (changes.length === 0 && (base.isDeleted || base.record.version === 0)) {
     deleteRow(context, key);
     deleteBaseRecord(database, key);

@@ -10,7 +10,7 @@ import type { NotSentEntry, PendingChange } from '@/domain/changes';
 import type { RepositoryContext } from '../context';
 import { updateLocalFile } from '../localFiles';
 import { refreshRowAndChildren } from './localView';
-import { deleteChange } from './queue';
+import { deleteChanges } from './queue';
 import { describeSubject } from './subjects';
 
 export type NotSentCause = Pick<NotSentEntry, 'reason'> &
@@ -90,6 +90,6 @@ export function moveToNotSent(
     if (edit) addNotSentEntry(context, edit, cause);
   }
   const changes = groups.flatMap((group) => group.changes);
-  changes.forEach((change) => deleteChange(context, change));
+  deleteChanges(context, changes);
   changes.forEach((change) => refreshRowAndChildren(context, change));
 }

@@ -1,4 +1,6 @@
 /** Remembers which versions this device created, so that it never conflicts with itself. */
+import { sql } from 'drizzle-orm';
+
 import type { Database } from '@/db/database';
 import { ownVersions } from '@/db/schema';
 import { cacheStatements, matchRecordKey, prepareUpsert } from '@/db/statements';
@@ -6,9 +8,14 @@ import type { PendingChange, RecordKey } from '@/domain/changes';
 
 type OwnVersionRange = typeof ownVersions.$inferSelect;
 
+const baseVersionName = sql.identifier(ownVersions.baseVersion.name);
+
 const getStatements = cacheStatements((database) => ({
   select: database.select().from(ownVersions).where(matchRecordKey(ownVersions)).prepare(),
-  upsert: prepareUpsert(database, ownVersions, [ownVersions.entity, ownVersions.entityId]),
+  upsert: prepareUpsert(database, ownVersions, [ownVersions.entity, ownVersions.entityId], {
+    // A write that follows the stored range extends it.
+    baseVersion: sql`iif(${ownVersions.version} = excluded.${baseVersionName}, ${ownVersions.baseVersion}, excluded.${baseVersionName})`,
+  }),
 }));
 
 export function getOwnVersions(database: Database, key: RecordKey): OwnVersionRange | undefined {
@@ -22,12 +29,11 @@ export function addOwnVersion(
   baseVersion: number,
   version: number,
 ): void {
-  const range = getOwnVersions(database, change);
   getStatements(database).upsert.run({
     entity: change.entity,
     entityId: change.entityId,
     projectId: change.projectId,
-    baseVersion: range?.version === baseVersion ? range.baseVersion : baseVersion,
+    baseVersion,
     version,
     isDeleted: change.op === 'delete' && change.entity !== 'project',
   });

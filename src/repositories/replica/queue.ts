@@ -1,6 +1,7 @@
 /** The table of pending changes. Writes need an open transaction. */
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
+import { prepareBulkSelect } from '@/db/bulkSelect';
 import type { Database } from '@/db/database';
 import { pendingChanges } from '@/db/schema';
 import { cacheStatements, matchRecordKey, prepareUpsert } from '@/db/statements';
@@ -10,23 +11,26 @@ import { groupBy } from '@/domain/groupBy';
 import type { RepositoryContext } from '../context';
 
 const getStatements = cacheStatements((database) => {
-  const select = () => database.select(getTableColumns(pendingChanges)).from(pendingChanges);
-  const hasSequence = eq(pendingChanges.sequence, sql.placeholder('sequence'));
+  const columns = getTableColumns(pendingChanges);
+  const select = () => database.select(columns).from(pendingChanges);
+  const isInSequences = sql`${pendingChanges.sequence} in (select value from json_each(${sql.placeholder('sequences')}))`;
   return {
-    selectAll: select().orderBy(pendingChanges.sequence).prepare(),
+    selectAll: prepareBulkSelect<PendingChange>(database, pendingChanges, columns, undefined),
     selectByRecord: select()
       .where(matchRecordKey(pendingChanges))
       .orderBy(pendingChanges.sequence)
       .prepare(),
     selectQueued: select().where(eq(pendingChanges.state, 'queued')).limit(1).prepare(),
     upsert: prepareUpsert(database, pendingChanges, [pendingChanges.sequence]),
-    markSent: database.update(pendingChanges).set({ state: 'sent' }).where(hasSequence).prepare(),
-    delete: database.delete(pendingChanges).where(hasSequence).prepare(),
+    markSent: database.update(pendingChanges).set({ state: 'sent' }).where(isInSequences).prepare(),
+    delete: database.delete(pendingChanges).where(isInSequences).prepare(),
   };
 });
 
 export function listChanges(database: Database): PendingChange[] {
-  return getStatements(database).selectAll.all();
+  return getStatements(database)
+    .selectAll.all({})
+    .sort((left, right) => left.sequence - right.sequence);
 }
 
 export function listRecordChanges(database: Database, key: RecordKey): PendingChange[] {
@@ -46,12 +50,17 @@ export function saveChange(
   context.transactions.markChanged('pendingChange');
 }
 
-export function markChangeSent(context: RepositoryContext, { sequence }: PendingChange): void {
-  getStatements(context.database).markSent.run({ sequence });
+function formatSequences(changes: PendingChange[]): string {
+  return JSON.stringify(changes.map(({ sequence }) => sequence));
 }
 
-export function deleteChange(context: RepositoryContext, { sequence }: PendingChange): void {
-  getStatements(context.database).delete.run({ sequence });
+export function markChangesSent(context: RepositoryContext, changes: PendingChange[]): void {
+  getStatements(context.database).markSent.run({ sequences: formatSequences(changes) });
+}
+
+export function deleteChanges(context: RepositoryContext, changes: PendingChange[]): void {
+  if (changes.length === 0) return;
+  getStatements(context.database).delete.run({ sequences: formatSequences(changes) });
   context.transactions.markChanged('pendingChange');
 }
 

@@ -24,7 +24,7 @@ import {
   suspendUploads,
 } from '@/repositories/replica/notSentEntries';
 import { getOwnVersions } from '@/repositories/replica/ownVersions';
-import { deleteChange, listRecordChanges, saveChange } from '@/repositories/replica/queue';
+import { deleteChanges, listRecordChanges, saveChange } from '@/repositories/replica/queue';
 import { getRow } from '@/repositories/replica/rows';
 
 import type { SyncNotice } from '../cycle';
@@ -134,7 +134,7 @@ export function finishRecovery(context: RepositoryContext): SyncNotice {
       preserveRecord(context, key.entity, row, 'serverRestored');
   }
   for (const { key, record } of lostRecords) {
-    listRecordChanges(database, key).forEach((change) => deleteChange(context, change));
+    deleteChanges(context, listRecordChanges(database, key));
     refreshRow(context, key, { record, isDeleted: true });
   }
 

@@ -2,6 +2,7 @@
 import type { PushResult } from '@/api/sync';
 import { listFileKeys, sortParentsFirst } from '@/db/registry';
 import { formatRecordKey, type ConflictDetails, type PendingChange } from '@/domain/changes';
+import { groupBy } from '@/domain/groupBy';
 import type { RepositoryContext } from '@/repositories/context';
 import { releaseUploads } from '@/repositories/localFiles';
 import { getBaseRecord, saveBaseRecord } from '@/repositories/replica/baseRecords';
@@ -15,7 +16,7 @@ import {
 import { moveToNotSent, type NotSentCause } from '@/repositories/replica/notSentEntries';
 import { addOwnVersion } from '@/repositories/replica/ownVersions';
 import {
-  deleteChange,
+  deleteChanges,
   groupByRecord,
   listChanges,
   listRecordChanges,
@@ -42,7 +43,7 @@ export function applyResults(context: RepositoryContext, results: ChangeResult[]
   const conflicts = results.filter(({ result }) => result.status === 'conflict');
   const refused = results.filter(({ result }) => ['forbidden', 'invalid'].includes(result.status));
 
-  applied.forEach((changeResult) => applySuccess(context, changeResult));
+  applySuccesses(context, applied);
   conflicts.forEach((changeResult) => applyConflict(context, changeResult));
   const numbers = applied.flatMap(listRenumbering);
 
@@ -63,18 +64,35 @@ function listRenumbering({
   return isNumbered && previous !== current ? [{ previous, current }] : [];
 }
 
-function applySuccess(context: RepositoryContext, { change, result }: ChangeResult): void {
+function applySuccesses(context: RepositoryContext, applied: ChangeResult[]): void {
+  deleteChanges(
+    context,
+    applied.map(({ change }) => change),
+  );
+  const changesByRecord = groupBy(listChanges(context.database), formatRecordKey);
+  for (const changeResult of applied) {
+    const successors = changesByRecord.get(formatRecordKey(changeResult.change)) ?? [];
+    applySuccess(context, changeResult, successors);
+  }
+}
+
+/** `successors` are the record's remaining changes, oldest first. */
+function applySuccess(
+  context: RepositoryContext,
+  { change, result }: ChangeResult,
+  successors: PendingChange[],
+): void {
   const { database } = context;
   const version = result.version ?? change.baseVersion;
   // The server checks no version for a bare restore or a repeated delete, so others may have written.
   const isDirectSuccessor = change.op === 'create' || version === change.baseVersion + 1;
-  deleteChange(context, change);
   addOwnVersion(database, change, isDirectSuccessor ? change.baseVersion : version, version);
   releaseUploads(context, change, listFileKeys(change.entity, change.payload));
-  for (const successor of listRecordChanges(database, change)) {
+  for (const successor of successors) {
     // A successor from an older form keeps its version, and so meets its conflict.
     if (!isDirectSuccessor || successor.baseVersion !== change.baseVersion) continue;
-    saveChange(context, { ...successor, baseVersion: version });
+    successor.baseVersion = version;
+    saveChange(context, successor);
   }
 
   const base = getBaseRecord(database, change);
@@ -85,9 +103,9 @@ function applySuccess(context: RepositoryContext, { change, result }: ChangeResu
     version,
   };
   // A pull can have brought a newer state while the result was lost.
-  if (base.record.version > record.version) refreshRow(context, change, base);
+  if (base.record.version > record.version) refreshRow(context, change, base, successors);
   else if (isRemoval(change)) applyServerDeletion(context, change);
-  else refreshRow(context, change, { record, isDeleted: result.isDeleted ?? false });
+  else refreshRow(context, change, { record, isDeleted: result.isDeleted ?? false }, successors);
 }
 
 /** Keeps the result's record as the base, unless a pull has brought a newer one. */

@@ -2,7 +2,7 @@ import { ApiError } from '@/api/ApiError';
 import { pushChanges, type PushChange } from '@/api/sync';
 import type { PendingChange } from '@/domain/changes';
 import { runTransaction } from '@/repositories/context';
-import { markChangeSent } from '@/repositories/replica/queue';
+import { markChangesSent } from '@/repositories/replica/queue';
 
 import type { Cycle } from '../cycle';
 import { getSyncState } from '../syncState';
@@ -24,7 +24,7 @@ export async function pushQueue({
 }: Cycle): Promise<void> {
   const selectNext = (): PendingChange[] => selectBatch(context, batchSize);
   for (let batch = selectNext(); batch.length > 0; batch = selectNext()) {
-    runTransaction(context, () => batch.forEach((change) => markChangeSent(context, change)));
+    runTransaction(context, () => markChangesSent(context, batch));
     const { cursor } = getSyncState(context.database);
     const results = await pushChanges(http, { changes: batch.map(toPushChange), cursor }, signal);
 
