@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 
 import type { Project } from '@/domain/entities';
 import { isCompanyMember } from '@/domain/permissions';
@@ -33,7 +34,8 @@ interface ProjectTabsProps extends ProjectTabProps {
   initialTab: keyof ProjectTabParamList;
 }
 
-export function ProjectTabs({ project, initialTab }: ProjectTabsProps) {
+/** Memoized, because each render also renders every tab that has been opened. */
+export const ProjectTabs = memo(function ProjectTabs({ project, initialTab }: ProjectTabsProps) {
   const { user } = useAccount();
   const isTablet = useIsTablet();
   return (
@@ -57,4 +59,4 @@ export function ProjectTabs({ project, initialTab }: ProjectTabsProps) {
       )}
     </Tab.Navigator>
   );
-}
+});
