@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { colors, sizes, spacing } from '@/theme/theme';
@@ -29,12 +29,13 @@ export function Screen({ title, subtitle, isRoot, onTitlePress, actions, childre
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
+  const titleVariant = useWindowDimensions().width < sizes.narrowBreakpoint ? 'heading' : 'title';
 
   const titles = (
     <>
       <View style={styles.titleRow}>
         <Text
-          variant={isRoot ? 'display' : 'title'}
+          variant={isRoot ? 'display' : titleVariant}
           role="heading"
           numberOfLines={1}
           style={styles.title}

@@ -17,8 +17,10 @@ export function Toasts() {
       visibleToasts={2}
       toastOptions={{
         style: isTablet ? { ...styles.toast, ...styles.tabletToast } : styles.toast,
-        titleStyle: typography.strong,
-        descriptionStyle: typography.caption,
+        textContainerStyle: styles.content,
+        titleStyle: styles.title,
+        descriptionStyle: styles.description,
+        buttonsStyle: styles.buttons,
         actionButtonStyle: styles.action,
         actionButtonTextStyle: typography.strong,
       }}
@@ -29,5 +31,9 @@ export function Toasts() {
 const styles = StyleSheet.create({
   toast: { paddingVertical: spacing.md, borderRadius: radius.card, ...shadows.floating },
   tabletToast: { width: sizes.dialog, alignSelf: 'center' },
+  content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { ...typography.strong, flex: 1 },
+  description: { ...typography.caption, width: '100%' },
+  buttons: { marginTop: 0 },
   action: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xl },
 });

@@ -111,6 +111,7 @@ export function ImportPreview({
       <View style={layout.column}>
         <FlashList
           data={items}
+          tabIndex={0}
           getItemType={(item) => ('part' in item ? 'part' : 'problem')}
           ListHeaderComponent={notices}
           contentContainerStyle={styles.list}

@@ -93,6 +93,8 @@ export function PlanList({ parts, mode, selectedPartId, onPartPress, onGroupMenu
   return (
     <FlashList
       data={rows}
+      // A list without buttons needs the focus itself to be scrolled from a keyboard.
+      tabIndex={mode === 'view' ? 0 : undefined}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       maintainVisibleContentPosition={{ disabled: true }}
