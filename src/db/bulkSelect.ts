@@ -26,6 +26,8 @@ export function prepareBulkSelect<Row>(
 ): BulkSelect<Row> {
   const names = Object.keys(selection);
   const columns = Object.values(selection);
+  // A copy of a complete row has all its keys at once, which is faster than adding them one by one.
+  const nullRow = Object.fromEntries(names.map((name) => [name, null]));
   const jsonRow = sql`json_array(${sql.join(columns.map(toJsonValue), sql`, `)})`;
   const statement = database
     .select({ json: sql<string>`json_group_array(${jsonRow})` })
@@ -34,9 +36,9 @@ export function prepareBulkSelect<Row>(
     .prepare();
 
   function toRow(values: unknown[]): Row {
-    const row: Record<string, unknown> = {};
+    const row: Record<string, unknown> = { ...nullRow };
     values.forEach((value, index) => {
-      row[names[index]!] = value === null ? null : columns[index]!.mapFromDriverValue(value);
+      if (value !== null) row[names[index]!] = columns[index]!.mapFromDriverValue(value);
     });
     return row as Row;
   }

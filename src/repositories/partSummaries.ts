@@ -52,7 +52,7 @@ function summarizeParts(
   const { photoPartIds, plotPartIds } = getStatements(database);
   const photoCounts = countByPartId(photoPartIds, projectId);
   const plotCounts = countByPartId(plotPartIds, projectId);
-  return sortByPlanOrder(rows).map((row) => {
+  return rows.map((row) => {
     // Spreading thousands of rows takes longer than reading them.
     const summary: Partial<Record<keyof PartSummary, unknown>> = {
       photoCount: photoCounts.get(row.id) ?? 0,
@@ -65,15 +65,17 @@ function summarizeParts(
 
 /** Lists the project's parts in plan order. */
 export function listPartSummaries(database: Database, projectId: string): PartSummary[] {
-  return summarizeParts(database, projectId, listCachedParts(database, projectId, readParts));
+  const rows = listCachedParts(database, projectId, readParts);
+  return summarizeParts(database, projectId, sortByPlanOrder(rows));
+}
+
+/** Lists the parts that have a sample ID, in plan order and without their photo and plot counts. */
+export function listSampledRows(database: Database, projectId: string): SummaryFields[] {
+  const rows = listCachedParts(database, projectId, readParts);
+  return sortByPlanOrder(rows.filter(({ sampleId }) => sampleId !== null));
 }
 
 /** Lists the parts that have a sample ID, in plan order. */
 export function listSampledParts(database: Database, projectId: string): PartSummary[] {
-  const rows = listCachedParts(database, projectId, readParts);
-  return summarizeParts(
-    database,
-    projectId,
-    rows.filter(({ sampleId }) => sampleId !== null),
-  );
+  return summarizeParts(database, projectId, listSampledRows(database, projectId));
 }

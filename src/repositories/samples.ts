@@ -6,7 +6,7 @@ import { getSampleRecordId, groupBySample, type SampleGroup } from '@/domain/sam
 
 import type { RepositoryContext } from './context';
 import { getExistingPart } from './findings';
-import { listSampledParts } from './partSummaries';
+import { listSampledParts, listSampledRows } from './partSummaries';
 import {
   createRecord,
   deleteRecord,
@@ -21,6 +21,12 @@ export function listSampleGroups(
 ): SampleGroup<PartSummary>[] {
   const samples = listProjectRecords(database, 'sample', projectId);
   return groupBySample(listSampledParts(database, projectId), samples);
+}
+
+/** The same groups as `listSampleGroups`, without counting each part's photos and plots. */
+export function listSampleOptions(database: Database, projectId: string): SampleGroup[] {
+  const samples = listProjectRecords(database, 'sample', projectId);
+  return groupBySample(listSampledRows(database, projectId), samples);
 }
 
 interface LabResultTarget {

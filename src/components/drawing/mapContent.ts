@@ -4,7 +4,7 @@ import type { Drawing, Part, Plot, Shape } from '@/domain/entities';
 import { buildMarkers } from '@/domain/plotting';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { RepositoryContext } from '@/repositories/context';
-import { listParts } from '@/repositories/parts';
+import { DRAWING_PART_TABLES, listDrawingParts } from '@/repositories/drawingParts';
 import { listDrawingPlots } from '@/repositories/plots';
 import { listDrawingShapes } from '@/repositories/shapes';
 
@@ -25,25 +25,24 @@ function buildMapContent(parts: Part[], plots: Plot[], shapes: Shape[]): MapCont
 
 export function loadMapContent(
   database: RepositoryContext['database'],
-  { id, projectId }: Drawing,
+  { id }: Drawing,
 ): MapContent {
   return buildMapContent(
-    listParts(database, projectId),
+    listDrawingParts(database, id),
     listDrawingPlots(database, id),
     listDrawingShapes(database, id),
   );
 }
 
-/** The live markers and saved shapes of a drawing. A write reloads only the table that it changed. */
-export function useMapContent({
-  id,
-  projectId,
-}: Drawing): MapContent & { parts: Part[]; savedShapes: Shape[] } {
-  const parts = useLiveQuery(['part'], (database) => listParts(database, projectId), [projectId]);
+/** The live markers and saved shapes of a drawing. */
+export function useMapContent({ id }: Drawing): MapContent & { savedShapes: Shape[] } {
+  const parts = useLiveQuery(DRAWING_PART_TABLES, (database) => listDrawingParts(database, id), [
+    id,
+  ]);
   const plots = useLiveQuery(['plot'], (database) => listDrawingPlots(database, id), [id]);
   const savedShapes = useLiveQuery(['shape'], (database) => listDrawingShapes(database, id), [id]);
   return useMemo(
-    () => ({ ...buildMapContent(parts, plots, savedShapes), parts, savedShapes }),
+    () => ({ ...buildMapContent(parts, plots, savedShapes), savedShapes }),
     [parts, plots, savedShapes],
   );
 }

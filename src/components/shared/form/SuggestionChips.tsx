@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme/theme';
 
@@ -13,21 +13,15 @@ interface SuggestionChipsProps {
 export function SuggestionChips({ suggestions, onSelect }: SuggestionChipsProps) {
   if (suggestions.length === 0) return null;
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      data={suggestions}
+      keyExtractor={(suggestion) => suggestion}
+      renderItem={({ item }) => <Chip isOnSurface label={item} onPress={() => onSelect(item)} />}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.row}
-    >
-      {suggestions.map((suggestion) => (
-        <Chip
-          key={suggestion}
-          isOnSurface
-          label={suggestion}
-          onPress={() => onSelect(suggestion)}
-        />
-      ))}
-    </ScrollView>
+    />
   );
 }
 

@@ -11,6 +11,8 @@ import { findEnclosedPart } from '@/domain/plotting';
 import { applyDraft, editShape, type MapDraft, type Outline } from '@/domain/shapeEdits';
 import { isValidGeometry, type MapShape } from '@/domain/shapes';
 import { useAccount } from '@/hooks/useAccount';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { listParts } from '@/repositories/parts';
 import { STROKE_COLORS } from '@/theme/appearance';
 
 import { useMapDraft } from './useMapDraft';
@@ -30,7 +32,9 @@ export function useMapEditor(drawing: Drawing, initialPartId: string | undefined
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { context } = useAccount();
-  const { markers, parts, savedShapes } = useMapContent(drawing);
+  const { projectId } = drawing;
+  const { markers, savedShapes } = useMapContent(drawing);
+  const parts = useLiveQuery(['part'], (database) => listParts(database, projectId), [projectId]);
   const { draft, pushDraft, commit, ...history } = useMapDraft(drawing);
   const [chosenTool, setChosenTool] = useState<Tool>(
     initialPartId || savedShapes.length === 0 ? 'impact' : 'select',

@@ -6,14 +6,14 @@ import { SegmentedField } from '@/components/shared/form/SegmentedField';
 import { QUANTITY_UNITS } from '@/domain/entities';
 
 import type { PartSurveyState } from '../hooks/usePartSurvey';
-import { useSampleGroups } from '../hooks/useSampleGroups';
+import { useSampleOptions } from '../hooks/useSampleOptions';
 import { SampleIdField } from './SampleIdField';
 
 /** The sample ID, material name and quantity. */
 export function MaterialSection({ survey }: { survey: PartSurveyState }) {
   const { t } = useTranslation();
   const { part, control, isReadOnly } = survey;
-  const sampleGroups = useSampleGroups(part.projectId);
+  const sampleGroups = useSampleOptions(part.projectId);
   const hasQuantity = useWatch({ control, name: 'quantity' }) !== '';
   const unitOptions = QUANTITY_UNITS.map((value) => ({ value, label: t(`quantityUnit.${value}`) }));
   return (
