@@ -26,26 +26,40 @@ function storeDatabase(name: string, client: initSqlJs.Database): Promise<void> 
   });
 }
 
-/** Runs SQLite in memory and copies the whole database to IndexedDB after each write. */
+/**
+ * Runs SQLite in memory. After a write it copies the whole database to IndexedDB, after the next
+ * paint, or at once when the page is about to be hidden or unloaded.
+ */
 export async function openDatabase(name: string): Promise<DatabaseConnection> {
   const { Database } = await initSqlJs({ locateFile: () => wasmUrl });
   const client = new Database(await get<Uint8Array>(name, databaseStore));
-  let isStoreScheduled = false;
+  let hasUnstoredWrites = false;
   let lastStore = Promise.resolve();
 
-  // Transactions are synchronous, so a microtask runs only after the commit or rollback.
+  function storeWrites(): void {
+    if (!hasUnstoredWrites) return;
+    hasUnstoredWrites = false;
+    lastStore = storeDatabase(name, client);
+  }
+
+  // Transactions are synchronous, so the callback runs only after the commit or rollback.
   function scheduleStore(statement: string): void {
-    if (isStoreScheduled || /^\s*select\b/i.test(statement)) return;
-    isStoreScheduled = true;
-    lastStore = Promise.resolve().then(() => {
-      isStoreScheduled = false;
-      return storeDatabase(name, client);
-    });
+    if (hasUnstoredWrites || /^\s*select\b/i.test(statement)) return;
+    hasUnstoredWrites = true;
+    if (document.hidden) queueMicrotask(storeWrites);
+    else requestAnimationFrame(() => setTimeout(storeWrites));
+  }
+
+  const controller = new AbortController();
+  for (const type of ['beforeunload', 'pagehide', 'visibilitychange']) {
+    window.addEventListener(type, storeWrites, { signal: controller.signal });
   }
 
   return {
     database: drizzle(client, { schema, logger: { logQuery: scheduleStore } }),
     async close() {
+      controller.abort();
+      storeWrites();
       await lastStore;
       client.close();
     },
