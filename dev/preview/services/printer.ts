@@ -3,7 +3,8 @@ import { PDFDocument } from 'pdf-lib/dist/pdf-lib.min.js';
 import type { FileStore } from '@/platform/files';
 import type { Printer } from '@/platform/media';
 
-const PIXELS_PER_POINT = 2;
+const CSS_PIXELS_PER_POINT = 96 / 72;
+const IMAGE_SCALE = 1.5;
 const JPEG_QUALITY = 0.92;
 
 /** Lays out `html` in a hidden frame, and returns it as XHTML with its height. */
@@ -38,8 +39,8 @@ async function renderXhtml(xhtml: string, width: number, height: number): Promis
   image.src = `data:image/svg+xml,${encodeURIComponent(svg)}`;
   await image.decode();
   const canvas = document.createElement('canvas');
-  canvas.width = width * PIXELS_PER_POINT;
-  canvas.height = height * PIXELS_PER_POINT;
+  canvas.width = width * IMAGE_SCALE;
+  canvas.height = height * IMAGE_SCALE;
   canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
   return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
 }
@@ -48,11 +49,13 @@ async function renderXhtml(xhtml: string, width: number, height: number): Promis
 export function createPrinter(files: FileStore): Printer {
   return {
     async printToPdf({ html, pageWidth: width, pageHeight, path }) {
-      const { xhtml, contentHeight } = await layOutHtml(html, width, pageHeight);
-      const pageCount = Math.ceil(contentHeight / pageHeight);
+      const widthPx = Math.round(width * CSS_PIXELS_PER_POINT);
+      const pageHeightPx = Math.round(pageHeight * CSS_PIXELS_PER_POINT);
+      const { xhtml, contentHeight } = await layOutHtml(html, widthPx, pageHeightPx);
+      const pageCount = Math.ceil(contentHeight / pageHeightPx);
       const height = pageCount * pageHeight;
       const pdf = await PDFDocument.create();
-      const image = await pdf.embedJpg(await renderXhtml(xhtml, width, height));
+      const image = await pdf.embedJpg(await renderXhtml(xhtml, widthPx, pageCount * pageHeightPx));
       for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
         const y = pageNumber * pageHeight - height;
         pdf.addPage([width, pageHeight]).drawImage(image, { x: 0, y, width, height });
