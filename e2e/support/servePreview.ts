@@ -21,6 +21,7 @@ export default async function servePreview(): Promise<(() => Promise<void>) | un
   process.env.E2E_PREVIEW_URL = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
 
   return async () => {
+    delete process.env.E2E_PREVIEW_URL;
     server.close();
     await rm(outputDirectory, { recursive: true });
   };
