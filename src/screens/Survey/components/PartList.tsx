@@ -11,6 +11,7 @@ import {
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CardSegment } from '@/components/shared/CardSegment';
+import { ListCell } from '@/components/shared/ListCell';
 import { SectionHeader } from '@/components/shared/SectionHeader';
 import type { PartSummary } from '@/domain/findings';
 import { groupByRoom, type RoomGroup } from '@/domain/rooms';
@@ -84,6 +85,7 @@ export function PartList({
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}

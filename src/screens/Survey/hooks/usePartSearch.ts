@@ -1,18 +1,20 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PartSummary } from '@/domain/findings';
 import { createSearchMatcher } from '@/domain/text';
 import { formatPartTitle } from '@/i18n/partLabels';
 
-/** Returns the `parts` that contain every word of `query`. Typing does not wait for the result. */
+/** Returns the `parts` that contain every word of `query`. */
 export function usePartSearch(parts: PartSummary[], query: string): PartSummary[] {
   const { t } = useTranslation();
-  const deferredQuery = useDeferredValue(query.trim());
+  // Not a deferred value: FlashList updates its layouts during render, and throws for a layout
+  // event that arrives before a deferred render commits.
+  const trimmedQuery = query.trim();
 
   return useMemo(() => {
-    if (deferredQuery === '') return parts;
-    const isMatch = createSearchMatcher(deferredQuery);
+    if (trimmedQuery === '') return parts;
+    const isMatch = createSearchMatcher(trimmedQuery);
     // Translating costs more than matching, and thousands of parts share a few dozen titles.
     const titles = new Map<string, string>();
     return parts.filter((part) => {
@@ -22,5 +24,5 @@ export function usePartSearch(parts: PartSummary[], query: string): PartSummary[
       const { partNumber, floor, room, materialName, sampleId } = part;
       return isMatch([String(partNumber), floor, room, title, materialName, sampleId]);
     });
-  }, [parts, deferredQuery, t]);
+  }, [parts, trimmedQuery, t]);
 }
