@@ -6,7 +6,9 @@ import { App } from '@/App';
 
 import { createPreviewServices } from './createPreviewServices';
 import { loadFonts } from './fonts';
+import { emulateFontScale } from './fontScale';
 import './preview.css';
+import { FONT_SCALE_STORAGE_KEY } from './storageKeys';
 
 // Each tab holds a database in memory and stores all of it, so two tabs would overwrite each other.
 const TAB_LOCK_NAME = 'sekimap.preview';
@@ -14,6 +16,9 @@ const TAB_NOTICE_DELAY_MS = 1000;
 
 // Hides inactive tabs, as the phone does by default.
 enableScreens();
+
+const fontScale = localStorage.getItem(FONT_SCALE_STORAGE_KEY);
+if (fontScale) emulateFontScale(Number(fontScale));
 
 const notice = document.createElement('p');
 notice.textContent = 'Sekimap is open in another tab. Close that tab to continue here.';

@@ -17,3 +17,9 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* The attribute and the variables are set by fontScale.ts. */
+[data-font-scaled] {
+  font-size: var(--scaled-font-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}

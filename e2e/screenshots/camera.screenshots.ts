@@ -87,3 +87,22 @@ test.describe('without the camera permission', () => {
     );
   });
 });
+
+test('camera that does not start', async ({ page, device, company, t, capture }) => {
+  const { project } = await seedProject(company.admin.api, LONG_NAMES);
+  await openFirstPart(device, t, company.admin, project);
+  await capture('survey-part-long-names');
+  await page.evaluate(() => {
+    const { mediaDevices } = navigator;
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.getUserMedia = (constraints) => {
+      const isPermissionRequest = constraints?.video === true;
+      return isPermissionRequest
+        ? getUserMedia(constraints)
+        : Promise.reject(new DOMException('', 'NotReadableError'));
+    };
+  });
+  await device.getButton(t('camera.photoTile')).click();
+  await expect(device.getText(t('camera.unavailableTitle'))).toBeVisible();
+  await capture('camera-unavailable');
+});

@@ -1,3 +1,5 @@
+import { LOW_STORAGE_BYTES } from '@/domain/limits';
+
 import { seedDrawings } from '../../dev/server/demo/drawings';
 import { FLOOR_PLANS_PATH, getFixturePath } from '../../test/fixturePaths';
 import { seedProject } from '../../test/seedProject';
@@ -64,4 +66,22 @@ test('drawings of a colleague', async ({ device, company, t, capture }) => {
   await openMenu(second!.name);
   await device.getButton(t('action.open')).click();
   await capture('drawings-viewer-offline');
+});
+
+test('low storage', async ({ device, company, t, capture }) => {
+  const { api } = company.admin;
+  const { project } = await seedProject(api, SEED);
+  const [drawing] = await seedDrawings(api, project.id, 1);
+  await device.signIn(company.admin);
+  await device.setFreeBytes(LOW_STORAGE_BYTES / 2);
+  await device.openProject(project.name, t('projectTab.Drawings'));
+  await device.getButton(t('drawings.actionsFor', { name: drawing!.name })).click();
+  await device.getButton(t('drawings.download')).click();
+  await expect(device.getText(t('drawings.file.lowStorage.title'))).toBeVisible();
+  await capture('drawings-low-storage');
+
+  await device.getButton(t('action.cancel')).click();
+  await device.openTab(t('projectTab.Map'));
+  await expect(device.getButton(t('drawings.downloadAnyway'))).toBeVisible();
+  await capture('map-low-storage');
 });

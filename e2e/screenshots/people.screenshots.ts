@@ -1,5 +1,11 @@
+import { LOW_STORAGE_BYTES } from '@/domain/limits';
+
+import { seedProject } from '../../test/seedProject';
 import { generateCredentials } from '../../test/TestCompany';
+import { openPart } from '../support/media';
 import { fillField, pressRow, readMailedCode } from '../support/people';
+import { fulfillJson } from '../support/routes';
+import { getSyncBar, savePartSurvey } from '../support/sync';
 import { expect, test } from '../support/test';
 
 const LONG_NAME = '株式会社サンプル総合解体環境エンジニアリング 東日本支社 Sample Demolition Works';
@@ -18,6 +24,12 @@ test('signed out', async ({ device, company, capture, page, server, t, locale })
   await expect(device.getText(t('auth.error.unreachable'))).toBeVisible();
   await capture('auth-sign-in-offline');
   await device.goOnline();
+  await page.route('**/auth/login', (route) =>
+    fulfillJson(route, 429, { error: { code: 'rate_limited', message: '' } }),
+  );
+  await device.getButton(t('auth.signIn.submit')).click();
+  await expect(device.getText(t('auth.error.rateLimited'))).toBeVisible();
+  await capture('auth-sign-in-rate-limited');
 
   await device.getButton(t('auth.signIn.forgotPassword')).click();
   await capture('auth-forgot-password');
@@ -127,4 +139,41 @@ test('account and ended session', async ({ device, company, capture, server, t }
   await company.admin.api.http.delete(`/users/${surveyor.user.id}`);
   await expect(device.getText(t('auth.signIn.expiredTitle'))).toBeVisible();
   await capture('auth-session-ended');
+});
+
+test('undelivered invitation', async ({ device, company, capture, page, t }) => {
+  const { email } = generateCredentials('invitee');
+  const { http } = company.admin.api;
+  await http.post('/invites', { email, role: 'surveyor', companyId: company.id });
+  const [invitation] = (await http.get<{ invitations: object[] }>('/invites')).data.invitations;
+  await page.route('**/invites', (route) =>
+    fulfillJson(route, 200, { invitations: [{ ...invitation, status: 'failed' }] }),
+  );
+  await device.signIn(company.admin);
+  await device.getButton(t('projects.menu.title')).click();
+  await pressRow(device, t('projects.menu.members'));
+  await expect(device.getText(email)).toBeVisible();
+  await capture('members-undelivered');
+  await pressRow(device, email);
+  await capture('members-undelivered-actions');
+});
+
+test('account with low storage and unsent work', async ({ device, company, capture, t }) => {
+  const { project } = await seedProject(company.admin.api, { parts: [{}] });
+  await device.signIn(company.admin);
+  await device.openProject(project.name, t('projectTab.Survey'));
+  await openPart(device, t, 1);
+  await device.goOffline();
+  await savePartSurvey(device, t, { judgement: 'absent', sampleId: 'S-001' });
+  await expect(getSyncBar(device, t, 1)).toBeVisible();
+
+  await device.launch();
+  await device.setFreeBytes(LOW_STORAGE_BYTES / 2);
+  await device.getButton(t('projects.menu.title')).click();
+  await pressRow(device, t('projects.menu.account'));
+  await device.getButton(t('people.account.signOut')).scrollIntoViewIfNeeded();
+  await capture('account-low-storage');
+  await device.getButton(t('people.account.signOut')).click();
+  await expect(device.getButton(t('people.account.signOutAnyway'))).toBeVisible();
+  await capture('account-sign-out-unsent');
 });

@@ -54,3 +54,30 @@ test('project details and deletion', async ({ device, demo, capture, page, t }) 
   await device.openProject(demo.project.name, t('projectTab.Plan'));
   await capture('projects-archived');
 });
+
+test('archived project', async ({ device, demo, capture, page, t }) => {
+  await demo.admin.api.deleteRecord('project', demo.project.id);
+  await device.signIn(demo.admin);
+  await page.getByRole('radio', { name: t('projectStatus.archived') }).click();
+  await device.openProject(demo.project.name);
+  for (const tab of ['Drawings', 'Survey', 'Reports', 'Government'] as const) {
+    await device.openTab(t(`projectTab.${tab}`));
+    await capture(`${tab.toLowerCase()}-read-only`);
+  }
+});
+
+test('project of a partner', async ({ device, demo, capture, page, t }) => {
+  await device.signIn(demo.partner);
+  await expect(device.getText(demo.project.name)).toBeVisible();
+  await capture('projects-list-partner');
+  await device.getButton(t('projects.menu.title')).click();
+  await capture('projects-account-menu-partner');
+  await device.getButton(t('action.close')).click();
+
+  await device.openProject(demo.project.name, t('projectTab.Plan'));
+  await capture('plan-partner');
+  await device.openTab(t('projectTab.Drawings'));
+  await capture('drawings-partner');
+  await page.getByRole('heading', { name: demo.project.name }).click();
+  await capture('projects-details-partner');
+});

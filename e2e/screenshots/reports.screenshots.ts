@@ -1,3 +1,5 @@
+import { LOW_STORAGE_BYTES } from '@/domain/limits';
+
 import { buildCompleteForm } from '../../test/reports/governmentFields';
 import { seedProject } from '../../test/seedProject';
 import { expect, test } from '../support/test';
@@ -42,6 +44,16 @@ test('reports', async ({ device, demo, capture, page, t }) => {
   await device.getButton(t('exchange.confirmAction')).click();
   await expect(device.getText(t('exchange.version', { version: 1 }))).toHaveCount(2);
   await capture('reports-sent');
+});
+
+test('report with low storage', async ({ device, demo, capture, page, t }) => {
+  await device.signIn(demo.surveyor);
+  await device.setFreeBytes(LOW_STORAGE_BYTES / 2);
+  await device.openProject(demo.project.name, t('projectTab.Reports'));
+  await page.getByRole('button', { name: t('reports.kind.prelim') }).click();
+  await device.getButton(t('reports.options.create')).click();
+  await expect(device.getText(t('reports.options.lowStorageTitle'))).toBeVisible();
+  await capture('reports-low-storage');
 });
 
 test('reports of a partner', async ({ device, demo, capture, page, t }) => {

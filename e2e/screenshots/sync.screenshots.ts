@@ -1,10 +1,10 @@
-import type { Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { getFixturePath } from '../../test/fixturePaths';
 import { seedProject } from '../../test/seedProject';
 import type { Device } from '../support/Device';
 import { openFirstPart, openPart, savePhoto } from '../support/media';
+import { fulfillJson } from '../support/routes';
 import { getSyncBar, savePartSurvey } from '../support/sync';
 import { expect, test } from '../support/test';
 
@@ -21,10 +21,6 @@ async function addLibraryPhoto(device: Device, t: TFunction): Promise<void> {
   );
   await savePhoto(device, t);
   await device.getButton(t('action.close')).click();
-}
-
-function fulfillJson(route: Route, status: number, json: object): Promise<void> {
-  return route.fulfill({ status, json, headers: { 'Access-Control-Allow-Origin': '*' } });
 }
 
 test('pending changes and conflicts', async ({ page, device, company, t, capture }) => {
@@ -64,6 +60,14 @@ test('failed upload and Not sent', async ({ page, device, company, t, capture })
   );
   await addLibraryPhoto(device, t);
   await expect(device.getText(t('sync.notice.uploadFailed'))).toBeVisible();
+  await capture('sync-upload-failed-notice');
+  await expect(device.getText(t('sync.notice.uploadFailed'))).toBeHidden();
+  await capture('photo-upload-failed');
+  await device
+    .getButton(t('camera.photoLabel', { photoNumber: 1, status: t('camera.upload.failed') }))
+    .click();
+  await capture('photo-viewer-upload-failed');
+  await device.getButton(t('action.close')).click();
 
   await page.route('**/sync/push', (route) => {
     const { changes } = route.request().postDataJSON() as { changes: { id: string }[] };
@@ -82,4 +86,20 @@ test('failed upload and Not sent', async ({ page, device, company, t, capture })
   await capture('sync-not-sent');
   await device.getButton(t('sync.notSent.fix')).click();
   await capture('sync-fix');
+});
+
+test('wrong clock', async ({ page, device, company, t, capture }) => {
+  await page.clock.setSystemTime(new Date('2020-01-01'));
+  await device.signIn(company.admin);
+  await device.getButton(t('action.show')).click();
+  await expect(device.getText(t('sync.wrongClockMessage'))).toBeVisible();
+  await capture('sync-wrong-clock');
+});
+
+test('server failure', async ({ page, device, company, t, capture }) => {
+  await device.signIn(company.admin);
+  await page.route('**/sync/pull*', (route) => fulfillJson(route, 500, {}));
+  await device.getButton(t('syncBar.syncNow')).click();
+  await expect(device.getText(t('sync.failure.server.title'))).toBeVisible();
+  await capture('sync-server-failure');
 });

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Locator, type Page, type Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { API_URL_STORAGE_KEY } from '../../dev/preview/storageKeys';
+import { API_URL_STORAGE_KEY, FONT_SCALE_STORAGE_KEY } from '../../dev/preview/storageKeys';
 import type { Credentials, FileContent } from '../../dev/server/ApiSession';
 import { sizes } from '@/theme/theme';
 
@@ -21,6 +21,18 @@ async function serveFromTestProcess(route: Route): Promise<void> {
   await route.fulfill({ response: await route.fetch() });
 }
 
+async function storePreviewSetting(page: Page, key: string, value: string): Promise<void> {
+  await page
+    .context()
+    .addInitScript(
+      (setting) =>
+        window === window.top &&
+        location.protocol === 'http:' &&
+        localStorage.setItem(setting.key, setting.value),
+      { key, value },
+    );
+}
+
 /** One installation of the app: a browser profile with its own database and files. */
 export class Device {
   /** Exceptions that the page did not catch. A test fails if any remain when it ends. */
@@ -34,16 +46,13 @@ export class Device {
   }
 
   static async create(page: Page, t: TFunction, apiUrl: string): Promise<Device> {
-    await page
-      .context()
-      .addInitScript(
-        ({ key, value }) =>
-          window === window.top &&
-          location.protocol === 'http:' &&
-          localStorage.setItem(key, value),
-        { key: API_URL_STORAGE_KEY, value: apiUrl },
-      );
+    await storePreviewSetting(page, API_URL_STORAGE_KEY, apiUrl);
     return new Device(page, t);
+  }
+
+  /** Sets the system text size, from the next launch. */
+  async setFontScale(fontScale: number): Promise<void> {
+    await storePreviewSetting(this.page, FONT_SCALE_STORAGE_KEY, String(fontScale));
   }
 
   get isTablet(): boolean {
@@ -103,6 +112,13 @@ export class Device {
   async goOnline(): Promise<void> {
     await this.page.context().setOffline(false);
     await this.page.context().unroute(isPreviewFile);
+  }
+
+  /** Makes the device report `freeBytes` of free storage, until the next launch. */
+  async setFreeBytes(freeBytes: number): Promise<void> {
+    await this.page.evaluate((quota) => {
+      navigator.storage.estimate = async () => ({ quota, usage: 0 });
+    }, freeBytes);
   }
 
   /** Runs `openPicker` and chooses `files`, each a path or its content. */

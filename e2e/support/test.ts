@@ -16,6 +16,11 @@ import { Device } from './Device';
 /** Covers the app's transitions, which run in JavaScript where Playwright cannot finish them. */
 const SETTLE_DURATION_MS = 500;
 
+export interface TestOptions {
+  /** The system text size of `device`, as a factor. */
+  fontScale: number;
+}
+
 interface TestFixtures {
   /** Translates into the language of the project under test. */
   t: TFunction;
@@ -36,7 +41,9 @@ interface WorkerFixtures {
   server: RealServer;
 }
 
-export const test = base.extend<TestFixtures, WorkerFixtures>({
+export const test = base.extend<TestOptions & TestFixtures, WorkerFixtures>({
+  fontScale: [1, { option: true }],
+
   serverEnvironment: [{}, { scope: 'worker', option: true }],
 
   server: [
@@ -54,8 +61,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   demo: async ({ server }, use) => use(await seedDemoData(server.provisioner, generateCredentials)),
 
-  device: async ({ page, t, server }, use, testInfo) => {
+  device: async ({ page, t, server, fontScale }, use, testInfo) => {
     const device = await Device.create(page, t, server.url);
+    if (fontScale !== 1) await device.setFontScale(fontScale);
     await use(device);
     if (testInfo.status !== testInfo.expectedStatus) {
       await testInfo.attach('server.log', { body: server.readOutput(), contentType: 'text/x-log' });
