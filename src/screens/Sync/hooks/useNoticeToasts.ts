@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { BELOW_HEADER_TOASTER_ID, renderToastAction } from '@/components/shared/Toasts';
 import { useAccountRuntime } from '@/hooks/useAccountRuntime';
 import type { SyncNotice, SyncOutcome } from '@/sync/cycle';
 
@@ -22,9 +23,13 @@ export function useNoticeToasts(): void {
   function showWarning(title: string, options: { hasNotSent: boolean; id?: string }): void {
     const toastId = toast.warning(title, {
       id: options.id,
+      toasterId: BELOW_HEADER_TOASTER_ID,
       duration: WARNING_DURATION_MS,
       description: options.hasNotSent ? t('sync.notice.keptInNotSent') : undefined,
-      action: { label: t('action.show'), onClick: () => navigation.navigate('Sync') },
+      action: renderToastAction(t('action.show'), () => {
+        toast.dismiss(toastId);
+        navigation.navigate('Sync');
+      }),
     });
     lastingToastIds.add(toastId);
   }
@@ -37,6 +42,7 @@ export function useNoticeToasts(): void {
         : t('sync.notice.renumberedMany', { count: numbers.length, first });
     // The number may already be written on a sample bag, so the toast waits to be dismissed.
     const toastId = toast.info(title, {
+      toasterId: BELOW_HEADER_TOASTER_ID,
       description: t('sync.notice.renumberedReason'),
       duration: Infinity,
       closeButton: true,
@@ -45,7 +51,7 @@ export function useNoticeToasts(): void {
   }
 
   function showOutcome(outcome: SyncOutcome): void {
-    const options = { id: OUTCOME_TOAST_ID };
+    const options = { id: OUTCOME_TOAST_ID, toasterId: BELOW_HEADER_TOASTER_ID };
     if (outcome === 'offline') toast.warning(t('sync.notice.offline'), options);
     const { failure } = status.getState();
     if (outcome === 'failed' && failure) {
