@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { colors, radius, sizes, spacing } from '@/theme/theme';
 
@@ -40,7 +41,8 @@ export function IconBar<Value extends string>({
 }: IconBarProps<Value>) {
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasRoomForLabels =
     isTablet || width >= items.length * LABELLED_ITEM_WIDTH[variant] * fontScale;
   const isTabs = variant === 'tabs';

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { colors, radius, sizes, spacing, tones, type Tone } from '@/theme/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** `trailing` moves below the text when it would leave the text less than this width. */
+const MIN_TEXT_WIDTH = 120;
 
 interface ListRowProps {
   title: string;
@@ -39,19 +43,25 @@ export function ListRow({
   disabled,
 }: ListRowProps) {
   const isButton = role === 'button';
-  const hasChevron = onPress && isButton && !actions;
+  const hasChevron = onPress && isButton && !actions && !trailing;
+  const texts = (
+    <>
+      <Text variant="strong" numberOfLines={2}>
+        {title}
+      </Text>
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+    </>
+  );
   const content = (
     <>
       {role === 'checkbox' && <CheckMark isChecked={isSelected} />}
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.text}>
-        <Text variant="strong" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </View>
-      {trailing ??
-        (hasChevron && <Icon name="chevron-right" size={18} color={colors.textSecondary} />)}
+      {trailing ? (
+        <TextWithTrailing trailing={trailing}>{texts}</TextWithTrailing>
+      ) : (
+        <View style={styles.text}>{texts}</View>
+      )}
+      {hasChevron && <Icon name="chevron-right" size={18} color={colors.textSecondary} />}
       {role === 'radio' && isSelected && <Icon name="check" color={colors.accent} />}
     </>
   );
@@ -72,6 +82,16 @@ export function ListRow({
         <View style={contentStyle}>{content}</View>
       )}
       {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+function TextWithTrailing({ trailing, children }: { trailing: ReactNode; children: ReactNode }) {
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
+  return (
+    <View style={styles.wrappingRow}>
+      <View style={[styles.text, { flexBasis }]}>{children}</View>
+      {trailing}
     </View>
   );
 }
@@ -105,7 +125,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   besideActions: { paddingRight: spacing.xs },
-  text: { flex: 1, gap: 2 },
+  wrappingRow: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   tile: {
     width: 44,

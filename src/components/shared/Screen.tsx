@@ -37,7 +37,7 @@ export function Screen({ title, subtitle, isRoot, onTitlePress, actions, childre
         <Text
           variant={isRoot ? 'display' : titleVariant}
           role="heading"
-          numberOfLines={1}
+          numberOfLines={onTitlePress ? 1 : 2}
           style={styles.title}
         >
           {title}

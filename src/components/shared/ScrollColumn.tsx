@@ -25,6 +25,8 @@ export function ScrollColumn({ scroller, contentStyle, children }: ScrollColumnP
       ref={scroller?.registerScrollView}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
+      // A keyboard can then scroll a column that holds no control.
+      tabIndex={0}
       style={styles.scroll}
     >
       <View

@@ -7,7 +7,7 @@ export const clients = {
   edit: 'Edit client',
   save: 'Save client',
   createNamed: 'Create “{{name}}”',
-  searchOrCreate: 'Search, or type a new client’s name',
+  searchOrCreate: 'Search or add a client',
   pickerEmpty:
     'Type the client’s name to create it. Contact details can be added later under Clients.',
   projectCount_one: '{{count, number}} project',

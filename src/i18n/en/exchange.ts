@@ -12,7 +12,7 @@ export const exchange = {
   downloaded: 'On this device',
   uploading: 'Uploading',
   downloading: 'Downloading',
-  uploaded: 'Uploaded to exchanged files',
+  uploaded: 'File uploaded',
   confirmTitle: 'Send this file?',
   confirmPartners: 'Your company and these partners will see it: {{partners}}.',
   confirmNoPartners:

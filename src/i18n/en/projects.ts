@@ -1,6 +1,6 @@
 export const projects = {
   title: 'Projects',
-  search: 'Search name, client or address',
+  search: 'Search name, client, address',
   statusFilter: 'Status filter',
   all: 'All {{count, number}}',
   new: 'New project',
@@ -69,7 +69,7 @@ export const projects = {
     done: 'Project deleted',
   },
   archived: {
-    title: 'Deleted and read-only',
+    title: 'Deleted, read-only',
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
     message_one: 'Removed for good in {{count}} day.',

@@ -9,7 +9,7 @@ export const clients: Translation<typeof source> = {
   edit: '発注者を編集',
   save: '発注者を保存',
   createNamed: '「{{name}}」を登録',
-  searchOrCreate: '検索、または新しい発注者名を入力',
+  searchOrCreate: '発注者を検索・新規入力',
   pickerEmpty: '発注者名を入力すると登録できます。連絡先は後から「発注者」で追加できます。',
   projectCount_other: '案件 {{count, number}}件',
   emptyTitle: '発注者はまだありません',

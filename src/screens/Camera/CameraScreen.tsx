@@ -87,7 +87,9 @@ function PartCamera({ project, part }: { project: Project; part: Part }) {
                 // Otherwise iOS saves a portrait photo whenever the device faces a ceiling or a floor.
                 responsiveOrientationWhenOrientationLocked
                 enableTorch={isTorchOn}
-                onCameraReady={() => setCameraState('ready')}
+                onCameraReady={() =>
+                  setCameraState((state) => (state === 'failed' ? state : 'ready'))
+                }
                 onMountError={() => setCameraState('failed')}
                 style={StyleSheet.absoluteFill}
               />

@@ -45,7 +45,7 @@ export function DrawingViewerScreen({ route, navigation }: ScreenProps<'DrawingV
             variant="secondary"
             label={t(isOriginalShown ? 'drawings.viewer.showPage' : 'drawings.viewer.showOriginal')}
             onPress={() => setIsOriginalShown(!isOriginalShown)}
-            style={layout.fill}
+            style={layout.rowButton}
           />
         )}
         <Button
@@ -55,7 +55,7 @@ export function DrawingViewerScreen({ route, navigation }: ScreenProps<'DrawingV
           onPress={() =>
             navigation.navigate('DrawingPlot', { projectId: project.id, drawingId: drawing.id })
           }
-          style={layout.fill}
+          style={layout.rowButton}
         />
       </FooterBar>
     </Screen>

@@ -18,6 +18,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { ProjectTabProps } from '@/navigation/ProjectTabs';
 import { listDrawings } from '@/repositories/drawings';
 import { countUnplottedParts } from '@/repositories/plots';
+import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
 
 import { DraftNotice } from './components/DraftNotice';
@@ -69,7 +70,7 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
   return (
     <View style={[styles.tab, isTablet && { paddingBottom: bottom + spacing.lg }]}>
       <View style={styles.toolbar}>
-        <View style={styles.fill}>
+        <View style={layout.fill}>
           <FilterChips
             label={t('map.chooseDrawing')}
             options={drawings.map(({ id, name }) => ({ value: id, label: name }))}
@@ -85,7 +86,7 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
         />
       </View>
       {!isReadOnly && <DraftNotice drawing={drawing} onOpen={openEditor} />}
-      <Card isList style={styles.fill}>
+      <Card isList style={layout.fill}>
         <DrawingCanvas
           drawing={drawing}
           markers={markers}
@@ -108,14 +109,14 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
             onPress={() =>
               navigation.navigate('DrawingPlot', { projectId: project.id, drawingId: drawing.id })
             }
-            style={!isTablet && styles.action}
+            style={!isTablet && layout.rowButton}
           />
           <Button
             variant={unplottedCount > 0 ? 'secondary' : 'primary'}
             icon="edit-3"
             label={t('map.tab.edit')}
             onPress={openEditor}
-            style={!isTablet && styles.action}
+            style={!isTablet && layout.rowButton}
           />
         </View>
       )}
@@ -126,12 +127,10 @@ function LocationMap({ project, drawings, drawing, onSelect }: LocationMapProps)
 const styles = StyleSheet.create({
   tab: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
   actions: {
     flexDirection: 'row',
     justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingTop: spacing.xs,
   },
-  action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { colors, radius, sizes, spacing } from '@/theme/theme';
 
 import { Text } from '../Text';
@@ -64,10 +65,11 @@ export function FieldRow({
   minFieldWidth?: number;
   children: ReactNode[];
 }) {
+  const flexBasis = minFieldWidth * useFontScale();
   return (
     <View style={styles.row}>
       {children.map((child, index) => (
-        <View key={index} style={{ flexGrow: 1, flexBasis: minFieldWidth }}>
+        <View key={index} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
           {child}
         </View>
       ))}

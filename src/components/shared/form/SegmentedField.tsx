@@ -12,7 +12,7 @@ interface SegmentedFieldProps<Value> extends FieldProps {
   onChange(value: Value): void;
 }
 
-/** A choice among a few short labels on one line. */
+/** A choice among a few short labels on one line, which wraps only at large text sizes. */
 export function SegmentedField<Value>({
   options,
   value,
@@ -52,6 +52,7 @@ export function SegmentedField<Value>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: spacing.xs,
     borderRadius: radius.sheet,
     backgroundColor: colors.field,
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: sizes.control - spacing.sm,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.full,
   },
   selected: { backgroundColor: colors.surface, ...shadows.raised },

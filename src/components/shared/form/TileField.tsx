@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { colors, radius, sizes, spacing, tones, type Tone } from '@/theme/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+
+/** The width that keeps a long word of a tile without an icon or a dot on one line. */
+const MIN_TEXT_TILE_WIDTH = 88;
 
 export interface TileOption<Value> {
   value: Value;
@@ -33,6 +37,7 @@ export function TileField<Value>({
 }: TileFieldProps<Value>) {
   // A basis just above 1 / (columnCount + 1) wraps after columnCount tiles, whatever the gap is.
   const flexBasis = `${100 / (columnCount + 1) + 1}%` as const;
+  const minWidth = MIN_TEXT_TILE_WIDTH * useFontScale();
   return (
     <FieldFrame {...field}>
       <View role="radiogroup" aria-label={field.label} style={styles.grid}>
@@ -51,6 +56,7 @@ export function TileField<Value>({
                 styles.tile,
                 { flexBasis },
                 option.icon ? styles.withIcon : styles.centered,
+                !option.icon && !option.dotColor && { minWidth },
                 isSelected && { borderColor: color, backgroundColor: tint },
               ]}
             >
@@ -58,7 +64,11 @@ export function TileField<Value>({
               {option.dotColor && (
                 <View style={[styles.dot, { backgroundColor: option.dotColor }]} />
               )}
-              <Text variant="label" color={isSelected ? color : colors.text} style={styles.label}>
+              <Text
+                variant="label"
+                color={isSelected ? color : colors.text}
+                style={[styles.label, !option.icon && styles.centeredLabel]}
+              >
                 {option.label}
               </Text>
             </Touchable>
@@ -83,7 +93,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   withIcon: { minHeight: sizes.control + spacing.xs, paddingLeft: spacing.md },
-  centered: { justifyContent: 'center' },
+  centered: { justifyContent: 'center', gap: spacing.xs + 2 },
   dot: { width: spacing.md, height: spacing.md, borderRadius: radius.full },
   label: { flexShrink: 1, fontSize: 14 },
+  centeredLabel: { textAlign: 'center' },
 });

@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     marginHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingRight: spacing.md,
     borderRadius: radius.field,
   },

@@ -7,7 +7,11 @@ import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
 import type { PartSummary } from '@/domain/findings';
 import { hasOpenItem, SURVEY_FILTERS } from '@/domain/partFilters';
+import { useFontScale } from '@/hooks/useFontScale';
 import { colors, radius, sizes, spacing } from '@/theme/theme';
+
+/** Above this text size, the two labels need the width of the icons. */
+const MAX_FONT_SCALE_WITH_ICON = 1.15;
 
 /** The ways into the Samples view and the list of open items, each with its count. */
 export function SurveyShortcuts({ projectId, parts }: { projectId: string; parts: PartSummary[] }) {
@@ -49,9 +53,10 @@ interface ShortcutProps {
 }
 
 function Shortcut({ icon, title, detail, onPress }: ShortcutProps) {
+  const hasIcon = useFontScale() <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <Touchable aria-label={`${title}, ${detail}`} onPress={onPress} style={styles.shortcut}>
-      <Icon name={icon} size={18} color={colors.accent} />
+      {hasIcon && <Icon name={icon} size={18} color={colors.accent} />}
       <View style={styles.text}>
         <Text variant="label" color={colors.text}>
           {title}
