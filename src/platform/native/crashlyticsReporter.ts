@@ -16,9 +16,22 @@ function redactError(error: unknown, operation: string): Error {
   return redacted;
 }
 
+/**
+ * Crashlytics' global handler sends an uncaught error's message, and passes the error on to a native
+ * crash that it also reports. Call this after `getCrashlytics`, which installs that handler.
+ */
+function redactUncaughtErrors(): void {
+  const handleError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error: unknown, isFatal) =>
+    handleError(redactError(error, 'uncaught'), isFatal),
+  );
+}
+
 /** Also installs the handlers that report crashes. */
 export function createCrashlyticsReporter(): Reporter {
   const crashlytics = getCrashlytics();
+  // A debug build collects nothing, and its error screen needs the message.
+  if (crashlytics.isCrashlyticsCollectionEnabled) redactUncaughtErrors();
   return {
     setUserId: (userId) => void setUserId(crashlytics, userId ?? ''),
     recordError: (error, operation) =>
