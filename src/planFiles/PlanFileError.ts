@@ -3,13 +3,7 @@ import type { PlanColumn } from './planColumns';
 /** Why a whole file cannot be imported. */
 export interface PlanFailure {
   code:
-    | 'unreadable'
-    | 'tooLarge'
-    | 'unclosedQuote'
-    | 'unknownDelimiter'
-    | 'missingColumns'
-    | 'repeatedColumn'
-    | 'noRows';
+    'unreadable' | 'tooLarge' | 'unclosedQuote' | 'missingColumns' | 'repeatedColumn' | 'noRows';
   rowNumber?: number;
   columns?: PlanColumn[];
 }

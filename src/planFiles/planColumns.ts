@@ -5,6 +5,8 @@ import { ja } from '@/i18n/ja';
 export const REQUIRED_COLUMNS = ['floor', 'room', 'location', 'materialCategory'] as const;
 export const PLAN_COLUMNS = [...REQUIRED_COLUMNS, 'plannedAction', 'sampleCount'] as const;
 
+export const MAX_HEADER_ROW_NUMBER = 50;
+
 export type PlanColumn = (typeof PLAN_COLUMNS)[number];
 
 /** Headers that surveyors use besides the app's own labels, the most specific first. */

@@ -1,5 +1,11 @@
 import { parsePlanRow, type ImportedRow, type PlanCells, type RowProblem } from './parsePlanRow';
-import { findColumnIndexes, PLAN_COLUMNS, REQUIRED_COLUMNS, type PlanColumn } from './planColumns';
+import {
+  findColumnIndexes,
+  MAX_HEADER_ROW_NUMBER,
+  PLAN_COLUMNS,
+  REQUIRED_COLUMNS,
+  type PlanColumn,
+} from './planColumns';
 import { PlanFileError } from './PlanFileError';
 import { readTables, type Table } from './readTables';
 
@@ -15,7 +21,6 @@ interface Header {
   missingColumns: PlanColumn[];
 }
 
-const MAX_HEADER_ROW_NUMBER = 50;
 const DITTO_MARKS = new Set(['〃', '同上', '″']);
 /** Full-width letters and digits, and half-width katakana. */
 const OTHER_WIDTH_PATTERN = /[０-９Ａ-Ｚａ-ｚ\uFF61-\uFF9F]+/g;
@@ -98,8 +103,6 @@ export async function readPlanFile(fileName: string, bytes: Uint8Array): Promise
   const headers = (await readTables(fileName, bytes)).flatMap((table) => findHeader(table) ?? []);
   // A sheet that lacks one column is a plan with a mistake, and skipping it would lose its parts.
   const planHeaders = headers.filter((header) => header.missingColumns.length <= 1);
-  if (planHeaders.length === 0 && headers.some(({ table }) => table.isDelimiterAssumed))
-    throw new PlanFileError({ code: 'unknownDelimiter' });
   const missingColumns =
     planHeaders.length === 0
       ? (pickBestHeader(headers)?.missingColumns ?? [...REQUIRED_COLUMNS])

@@ -4,26 +4,35 @@ import Papa from 'papaparse';
 
 import { readWorkbook } from '@/reports/files/xlsx';
 
+import { findColumnIndexes, MAX_HEADER_ROW_NUMBER } from './planColumns';
 import { PlanFileError } from './PlanFileError';
 
 export interface Table {
   name: string;
   /** Index 0 is row 1. A merged range repeats its text in each of its cells. */
   rows: string[][];
-  /** True when the first ten lines of a CSV file showed no delimiter, and a comma was assumed. */
-  isDelimiterAssumed?: boolean;
+}
+
+const DELIMITERS = [',', '\t', ';', '|'];
+
+/** Returns the delimiter that yields the best header. The parser's own guess fails on title lines. */
+function findDelimiter(text: string): string | undefined {
+  const columnCounts = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER });
+    return Math.max(0, ...data.map((cells) => findColumnIndexes(cells).size));
+  });
+  return DELIMITERS[columnCounts.indexOf(Math.max(...columnCounts))];
 }
 
 function readCsv(bytes: Uint8Array): Table {
-  const text = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
+  const decodedText = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
   // The parser assumes one kind of line break, and would join rows that end in another.
-  // Trailing empty lines would count against the right delimiter when it guesses one.
-  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n').trimEnd());
+  const text = decodedText.replace(/\r\n?/g, '\n').trimEnd();
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: findDelimiter(text) });
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError)
     throw new PlanFileError({ code: 'unclosedQuote', rowNumber: (quoteError.row ?? 0) + 1 });
-  const isDelimiterAssumed = errors.some((error) => error.code === 'UndetectableDelimiter');
-  return { name: '', rows: data, isDelimiterAssumed };
+  return { name: '', rows: data };
 }
 
 function readCellText({ value, result, text }: Cell): string {

@@ -97,8 +97,6 @@ export const plan = {
         'This file is damaged, password-protected or in the old .xls format. Save it as .xlsx or CSV and try again.',
       tooLarge: 'This file is larger than 10 MB. Remove its pictures or save it as CSV.',
       unclosedQuote: 'Row {{rowNumber}} has a quotation mark that is not closed properly.',
-      unknownDelimiter:
-        'The columns could not be told apart. Remove the title lines above the header row, and separate the columns with commas, tabs or semicolons.',
       missingColumns: 'The header row lacks these columns: {{columns}}.',
       repeatedColumn: 'More than one column could be {{columns}}. Rename or remove the others.',
       noRows: 'The file has no parts below its header row.',

@@ -90,8 +90,6 @@ export const plan: Translation<typeof source> = {
         'ファイルが壊れているか、パスワード付き、または古い形式（.xls）です。.xlsxまたはCSVで保存し直してください。',
       tooLarge: 'ファイルが10MBを超えています。画像を除くか、CSVで保存してください。',
       unclosedQuote: '{{rowNumber}}行目の引用符（"）が正しく閉じられていません。',
-      unknownDelimiter:
-        '列の区切りを判別できません。見出し行より上のタイトル行を削除し、列をカンマ・タブ・セミコロンのいずれかで区切ってください。',
       missingColumns: '見出し行に次の列がありません：{{columns}}',
       repeatedColumn:
         '「{{columns}}」に当たる列が複数あります。ほかの列の見出しを変えるか、削除してください。',
