@@ -16,7 +16,7 @@ export interface FileStore {
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing `path` is not an error. */
   remove(path: string): Promise<void>;
-  /** Removes a file that the camera or the `ImageService` wrote. A missing file is not an error. */
+  /** Removes a file that a picker, the camera or the `ImageService` wrote, if it exists. */
   removeCacheFile(uri: string): Promise<void>;
   /** Returns the lowercase hexadecimal digest. */
   computeSha256(path: string): Promise<string>;

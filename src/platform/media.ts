@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 
 import type { CalendarDate, Instant } from '@/domain/entities';
 
-/** `uri` can be short-lived, so the caller copies the file at once. */
+/** `uri` names a short-lived copy in the cache. The caller copies it at once, then removes it. */
 export interface PickedFile {
   uri: string;
   name: string;

@@ -1,8 +1,8 @@
 import type { Services } from '@/platform/services';
 
 /**
- * Removes intermediate images, which take several MiB for each photo. A failure is only reported,
- * because the system can also clear the cache.
+ * Removes picked copies and intermediate images, which take several MiB each. A failure is only
+ * reported, because the system can also clear the cache.
  */
 export function removeCacheFiles(
   { files, reporter }: Pick<Services, 'files' | 'reporter'>,

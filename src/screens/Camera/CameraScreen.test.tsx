@@ -74,6 +74,16 @@ test('a saved photo leaves no intermediate image in the cache', async () => {
   await waitFor(() => expect(services.files.listCacheUris()).toEqual([]));
 });
 
+test('a picked photo leaves no copy in the cache', async () => {
+  const { services } = await renderCamera({ isGranted: false });
+  services.pickers.selectNext({ name: 'a.jpg', mime: 'image/jpeg', bytes: Buffer.from('picture') });
+
+  await press('Pick from library');
+
+  await screen.findByRole('button', { name: 'Save' });
+  expect(services.files.listCacheUris()).toEqual([]);
+});
+
 test('a photo is saved although the cache cannot be cleared', async () => {
   const app = await renderCamera();
   jest.spyOn(app.services.files, 'removeCacheFile').mockRejectedValue(new Error('EPERM'));

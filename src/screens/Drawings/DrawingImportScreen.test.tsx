@@ -47,6 +47,19 @@ test('the thumbnail of a PDF page is drawn at 800 px', async () => {
   expect(String(await app.api.downloadFile(drawing!.thumbnailFileKey))).toBe('page 0 at 800 px');
 });
 
+test.each([
+  buildFakePdf('plan.pdf', { pages: [[]] }),
+  { name: 'plan.jpg', mime: 'image/jpeg', bytes: Buffer.from('picture') },
+  { name: 'plan.png', mime: 'image/png', bytes: Buffer.from('picture') },
+])('importing $name leaves no file in the cache', async (file) => {
+  const { services } = await pickFiles(file);
+
+  await press('Import 1 drawing');
+
+  await screen.findByText('Available offline');
+  expect(services.files.listCacheUris()).toEqual([]);
+});
+
 test('a deselected page is not imported', async () => {
   const app = await pickFiles(PDF);
 

@@ -54,6 +54,16 @@ test('a second file of one name becomes version 2, and version 1 stays available
   expect(Buffer.from(opened!.bytes).toString()).toBe('first');
 });
 
+test('an uploaded file leaves no copy in the cache', async () => {
+  const { services } = await openExchange({ role: 'partner' });
+  services.pickers.selectNext(FILE);
+
+  await press('Upload');
+
+  await screen.findByText('v2');
+  expect(services.files.listCacheUris()).toEqual([]);
+});
+
 test('a generated report is sent after naming the partners who will see it', async () => {
   const { api } = await openExchange();
   await press(/^Preliminary report/);

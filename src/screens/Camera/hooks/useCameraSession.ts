@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
-import { removeCacheFiles } from '@/components/files/removeCacheFiles';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { BoardText, Part, Project } from '@/domain/entities';
 import { useAccount } from '@/hooks/useAccount';
@@ -25,8 +24,7 @@ export function useCameraSession(
   camera: RefObject<CameraView | null>,
 ) {
   const { t } = useTranslation();
-  const services = useServices();
-  const { clock, pickers, reporter } = services;
+  const { clock, pickers, reporter } = useServices();
   const { user } = useAccount();
   const draft = usePhotoDraft(part);
   const [board, updateBoard] = useBoardSettings();
@@ -63,7 +61,6 @@ export function useCameraSession(
     const picture = await camera.current?.takePictureAsync({ imageType: 'jpg', quality: 0.95 });
     if (!picture) return;
     await draft.storeShot(picture.uri, { takenAt, source: 'camera' });
-    removeCacheFiles(services, [picture.uri]);
   }
 
   async function pickPhoto(): Promise<void> {

@@ -24,6 +24,7 @@ interface StoredDraft {
 
 export interface PhotoDraft extends StoredDraft {
   updateDraft(changes: Partial<StoredDraft>): void;
+  /** Stores the cache file at `uri` as the shot, then removes that file. */
   storeShot(uri: string, origin: Pick<Shot, 'takenAt' | 'source'>): Promise<void>;
   /** Removes the shot and its file. */
   discardShot(): Promise<void>;
@@ -53,7 +54,7 @@ export function usePhotoDraft({ id: partId, projectId }: Part): PhotoDraft {
       const path = `${directory}/${createId()}.jpg`;
       await files.copyFromUri(image.uri, path);
       updateDraft({ shot: { ...origin, path, widthPx: image.width, heightPx: image.height } });
-      removeCacheFiles(services, [image.uri]);
+      removeCacheFiles(services, [uri, image.uri]);
     },
     async discardShot() {
       updateDraft({ shot: undefined });

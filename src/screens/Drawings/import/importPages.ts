@@ -11,6 +11,7 @@ import { createRecord } from '@/repositories/records';
 
 import {
   createTemporaryPath,
+  stageImage,
   type ImportPage,
   type ImportWorkspace,
   type StagedFile,
@@ -45,6 +46,10 @@ async function renderPdfPage(
   return { ...size, uri: await workspace.files.getUri(outputPath) };
 }
 
+async function createThumbnail(workspace: ImportWorkspace, raster: ImageFile): Promise<ImageFile> {
+  return stageImage(workspace, await workspace.images.convertToJpeg(raster.uri, THUMBNAIL_FORMAT));
+}
+
 interface ImportOptions {
   workspace: ImportWorkspace;
   account: Account;
@@ -70,9 +75,7 @@ export async function importPages(options: ImportOptions): Promise<boolean> {
     options.onPageStart(page, index);
     const preview = await getPreview(options, page);
     const raster = await rasterizePage(options, page);
-    const thumbnail = file.raster
-      ? await workspace.images.convertToJpeg(raster.uri, THUMBNAIL_FORMAT)
-      : preview;
+    const thumbnail = file.raster ? await createThumbnail(workspace, raster) : preview;
     if (signal.aborted) return false;
 
     if (!file.raster && !originalKeys.has(file)) {
@@ -117,10 +120,11 @@ async function rasterizePage(
   if (!raster) return renderPdfPage(workspace, page, RASTER_FORMAT);
   if (mime === JPEG_MIME) return raster;
   // A JPEG encoder turns transparency black, which would hide the lines of a CAD export.
-  return captureElement({
+  const flattenedRaster = await captureElement({
     imageUri: await workspace.files.getUri(path),
     widthPx: raster.width,
     heightPx: raster.height,
     quality: RASTER_FORMAT.quality,
   });
+  return stageImage(workspace, flattenedRaster);
 }

@@ -1,4 +1,5 @@
 /** Copies picked files to a working directory and checks that they can be imported. */
+import { removeCacheFiles } from '@/components/files/removeCacheFiles';
 import { RASTER_FORMAT } from '@/config/images';
 import { MAX_FILE_BYTES, MAX_PDF_PAGE_COUNT } from '@/domain/limits';
 import type { ImageFile, PickedFile } from '@/platform/media';
@@ -48,6 +49,14 @@ export function createTemporaryPath({ directory, createId }: ImportWorkspace): s
   return `${directory}/${createId()}`;
 }
 
+/** Moves an image from the cache to the working directory, so that it is removed with it. */
+export async function stageImage(workspace: ImportWorkspace, image: ImageFile): Promise<ImageFile> {
+  const path = createTemporaryPath(workspace);
+  await workspace.files.copyFromUri(image.uri, path);
+  removeCacheFiles(workspace, [image.uri]);
+  return { ...image, uri: await workspace.files.getUri(path) };
+}
+
 export async function stageFiles(
   workspace: ImportWorkspace,
   pickedFiles: PickedFile[],
@@ -80,6 +89,8 @@ async function copyFile(
   } catch (error) {
     workspace.reporter.recordError(error, 'drawing.copy');
     return { picked };
+  } finally {
+    removeCacheFiles(workspace, [picked.uri]);
   }
 }
 
@@ -95,7 +106,7 @@ async function inspectFile(
   try {
     if (!isPdf) {
       const raster = await images.convertToJpeg(await files.getUri(path), RASTER_FORMAT);
-      return { name, mime, path, pageCount: 1, raster };
+      return { name, mime, path, pageCount: 1, raster: await stageImage(workspace, raster) };
     }
     const pageCount = await rasterizer.countPages(path);
     if (pageCount === 0) return 'damaged';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/shared/Badge';
+import { removeCacheFiles } from '@/components/files/removeCacheFiles';
 import { Button } from '@/components/shared/Button';
 import { Card, Divider } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
@@ -28,7 +29,8 @@ import { FileSheet } from './FileSheet';
 export function ExchangeSection({ project }: { project: Project }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const { pickers, clock } = useServices();
+  const services = useServices();
+  const { pickers, clock } = services;
   const isOnline = useSyncStatus((status) => status.isOnline);
   const exchange = useExchange(project);
   const [opened, setOpened] = useState<{ file: ExchangedFile; path: string }>();
@@ -47,6 +49,7 @@ export function ExchangeSection({ project }: { project: Project }) {
     const name = picked.name.normalize('NFC');
     const fileName = name.length > MAX_NAME_LENGTH ? toSafeFileName(name) : name;
     await exchange.uploadFile({ uri: picked.uri, fileName, kind: 'exchange' });
+    removeCacheFiles(services, [picked.uri]);
   });
 
   const download = useAction('exchange.download', async (file: ExchangedFile) => {
