@@ -15,6 +15,7 @@ import type { Drawing, Point } from '@/domain/entities';
 import { fitDrawing, type Frame, type Size } from '@/domain/viewport';
 import { colors } from '@/theme/theme';
 
+import { toAccessibilityProps, type AssistiveAction } from './assistiveActions';
 import { MapLayers, type MapContent } from './MapLayers';
 import { useCanvasGestures, type CanvasInteraction, type Drag } from './useCanvasGestures';
 import { useElementSize } from './useElementSize';
@@ -36,6 +37,7 @@ interface DrawingCanvasProps<Target> extends MapContent, CanvasInteraction<Targe
   focusPoint?: Point;
   /** The height that other controls cover at the bottom. */
   bottomInset?: number;
+  drawingActions?: AssistiveAction[];
   /** Drawn above the shapes and below the markers. It receives no touches. */
   renderUnderlay?(state: CanvasState<Target>): ReactNode;
   /** Drawn above the markers. Its buttons take touches from the canvas. */
@@ -66,6 +68,7 @@ function ZoomableDrawing<Target>({
   isCompact,
   focusPoint,
   bottomInset = 0,
+  drawingActions,
   renderUnderlay,
   renderOverlay,
   ...interaction
@@ -94,6 +97,7 @@ function ZoomableDrawing<Target>({
             accessible
             role="img"
             aria-label={t('map.drawingLabel', { name: drawing.name })}
+            {...toAccessibilityProps(drawingActions)}
             style={[styles.raster, fitted, rasterStyle]}
           >
             <Image

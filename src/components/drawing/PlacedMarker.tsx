@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Judgement } from '@/domain/entities';
 
+import { toAccessibilityProps, type AssistiveAction } from './assistiveActions';
 import { MARKER_SIZE, MarkerSymbol } from './MarkerSymbol';
 
 interface PlacedMarkerProps {
@@ -14,9 +15,15 @@ interface PlacedMarkerProps {
   y: number;
   isHighlighted: boolean;
   symbolScale: number;
+  actions?: AssistiveAction[];
 }
 
-export const PlacedMarker = memo(function PlacedMarker({ x, y, ...symbol }: PlacedMarkerProps) {
+export const PlacedMarker = memo(function PlacedMarker({
+  x,
+  y,
+  actions,
+  ...symbol
+}: PlacedMarkerProps) {
   const { t } = useTranslation();
   const offset = (-MARKER_SIZE * symbol.symbolScale) / 2;
   return (
@@ -27,6 +34,7 @@ export const PlacedMarker = memo(function PlacedMarker({ x, y, ...symbol }: Plac
         partNumber: symbol.partNumber,
         judgement: t(`judgement.${symbol.judgement}`),
       })}
+      {...toAccessibilityProps(actions)}
       style={[
         styles.marker,
         { left: `${x * 100}%`, top: `${y * 100}%`, marginLeft: offset, marginTop: offset },

@@ -40,6 +40,8 @@ export const map = {
     tapHint: 'Tap where you surveyed',
     plottedHint: 'Drag it, or add another',
     chooseHint: 'Choose a part',
+    placeAtCenter: 'Place a marker at the centre',
+    move: { left: 'Move left', right: 'Move right', up: 'Move up', down: 'Move down' },
     deleteMarker: 'Delete marker',
     markerDeleted: 'Marker {{partNumber}} deleted',
     undo: 'Undo marker {{partNumber}}',

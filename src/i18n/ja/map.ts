@@ -41,6 +41,8 @@ export const map: Translation<typeof source> = {
     tapHint: '調査した位置をタップ',
     plottedHint: 'ドラッグで位置を調整',
     chooseHint: '凡例から部位を選択',
+    placeAtCenter: '中央にマーカーを配置',
+    move: { left: '左へ移動', right: '右へ移動', up: '上へ移動', down: '下へ移動' },
     deleteMarker: 'マーカーを削除',
     markerDeleted: 'マーカー{{partNumber}}を削除しました',
     undo: 'マーカー{{partNumber}}を取り消す',

@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { colors } from '@/theme/theme';
 
@@ -26,12 +26,35 @@ function queryMarker(partNumber: number) {
   return within(getCanvas()).queryByLabelText(new RegExp(`^Marker ${partNumber},`));
 }
 
+async function runAssistiveAction(elementLabel: RegExp, actionName: string): Promise<void> {
+  const element = within(getCanvas()).getByRole('img', { name: elementLabel });
+  await act(async () => element.props.onAccessibilityAction({ nativeEvent: { actionName } }));
+}
+
 test('a tap stores a marker for the current part', async () => {
   const app = await openPlotScreen({ parts: [{}] });
 
   await tapCanvas([0.25, 0.75]);
 
   await expectSyncedPlots(app, [{ partId: app.seeded.parts[0]?.id, x: 0.25, y: 0.75 }]);
+});
+
+test('an assistive action places a marker at the centre', async () => {
+  const app = await openPlotScreen({ parts: [{}] });
+
+  await runAssistiveAction(/^Drawing /, 'Place a marker at the centre');
+
+  await expectSyncedPlots(app, [{ x: 0.5, y: 0.5 }]);
+});
+
+test('assistive actions move a marker in steps', async () => {
+  const app = await openPlotScreen({ parts: [{}] });
+  await tapCanvas([0.5, 0.5]);
+
+  await runAssistiveAction(/^Marker 1,/, 'Move right');
+  await runAssistiveAction(/^Marker 1,/, 'Move up');
+
+  await expectSyncedPlots(app, [{ x: 0.52, y: 0.48 }]);
 });
 
 test('three parts take three taps', async () => {

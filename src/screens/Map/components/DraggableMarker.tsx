@@ -7,6 +7,7 @@ import { PlacedMarker } from '@/components/drawing/PlacedMarker';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
+import type { Point } from '@/domain/entities';
 import { clampNumber, translatePoint } from '@/domain/geometry';
 import { getPlotPoint, type Marker } from '@/domain/plotting';
 import { toScreenPoint } from '@/domain/viewport';
@@ -15,11 +16,19 @@ import { colors, radius, shadows, sizes, spacing } from '@/theme/theme';
 const CALLOUT = { width: 200, height: sizes.touchTarget - spacing.sm, gap: 28 };
 /** Nearer to the top edge than this, the callout goes below its marker. */
 const CALLOUT_FLIP_DISTANCE = 140;
+/** The offset of each assistive move, as fractions of the drawing's size. */
+const MOVE_STEPS = [
+  { direction: 'left', offset: [-0.02, 0] },
+  { direction: 'right', offset: [0.02, 0] },
+  { direction: 'up', offset: [0, -0.02] },
+  { direction: 'down', offset: [0, 0.02] },
+] as const satisfies { direction: string; offset: Point }[];
 
 interface DraggableMarkerProps extends CanvasState<string> {
   marker: Marker;
   /** Shows the delete button. */
   isSelected: boolean;
+  onMove(marker: Marker, point: Point): void;
   onDelete(marker: Marker): void;
 }
 
@@ -27,6 +36,7 @@ interface DraggableMarkerProps extends CanvasState<string> {
 export function DraggableMarker({
   marker,
   isSelected,
+  onMove,
   onDelete,
   frame,
   drag,
@@ -35,6 +45,13 @@ export function DraggableMarker({
   const { t } = useTranslation();
   const { id } = marker.plot;
   const point = getPlotPoint(marker.plot);
+  const actions = [
+    ...MOVE_STEPS.map(({ direction, offset }) => ({
+      label: t(`map.plot.move.${direction}`),
+      run: () => onMove(marker, translatePoint(point, [0, 0], offset)),
+    })),
+    { label: t('map.plot.deleteMarker'), run: () => onDelete(marker) },
+  ];
 
   const screenPoint = useDerivedValue(() => {
     const currentDrag = drag.get();
@@ -71,6 +88,7 @@ export function DraggableMarker({
           judgement={marker.part.judgement}
           isHighlighted
           symbolScale={1}
+          actions={actions}
         />
       </Animated.View>
       {isSelected && (

@@ -18,6 +18,8 @@ import type { PlotSession } from '../hooks/usePlotSession';
 import { DraggableMarker } from './DraggableMarker';
 import { PartSummary } from './PartSummary';
 
+const DRAWING_CENTER: Point = [0.5, 0.5];
+
 interface PlotCanvasProps {
   session: PlotSession;
   isReadOnly: boolean;
@@ -37,6 +39,11 @@ export function PlotCanvas({ session, isReadOnly }: PlotCanvasProps) {
   const editableMarkers = markers.filter(isEditable);
   const editableIds = editableMarkers.map(({ plot }) => plot.id);
   const editablePoints = editableMarkers.map(({ plot }) => getPlotPoint(plot));
+
+  const placeAction = {
+    label: t('map.plot.placeAtCenter'),
+    run: () => session.placeMarker(DRAWING_CENTER),
+  };
 
   function handleTap(point: Point, frame: Frame): void {
     const marker = findTouchedMarker(markers, point, frame);
@@ -63,6 +70,7 @@ export function PlotCanvas({ session, isReadOnly }: PlotCanvasProps) {
       highlightedPartId={currentPart?.id}
       focusPoint={session.focusPoint}
       bottomInset={bottomInset}
+      drawingActions={currentPart && !isReadOnly ? [placeAction] : undefined}
       onTap={handleTap}
       onDragEnd={handleDragEnd}
       findDragTarget={(point, frame) => {
@@ -77,6 +85,7 @@ export function PlotCanvas({ session, isReadOnly }: PlotCanvasProps) {
               {...state}
               marker={marker}
               isSelected={marker.plot.id === session.selectedPlotId}
+              onMove={session.moveMarker}
               onDelete={session.deleteMarker}
             />
           ))}
