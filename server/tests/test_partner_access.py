@@ -32,6 +32,22 @@ def test_partner_receives_no_trace_of_another_partner_company(
     assert company.other_partner.company_id not in json.dumps(received)
 
 
+def test_author_from_another_partner_company_is_only_an_opaque_id(
+    company: OwnerCompany, partner: Device
+) -> None:
+    other_partner = company.other_partner
+    project = company.create_project(partner, other_partner)
+    other_partner.create("reportFile", projectId=project.id, kind="exchange")
+
+    records = partner.pull().records
+
+    assert [file["uploadedBy"] for file in records["reportFile"].values()] == [
+        other_partner.user_id
+    ]
+    assert other_partner.user_id not in records["user"]
+    assert other_partner.company_id not in json.dumps(records)
+
+
 def test_partner_receives_every_report_except_the_government_csv(
     admin: Device, partner: Device, shared_project: SurveyProject
 ) -> None:
