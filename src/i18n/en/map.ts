@@ -95,7 +95,7 @@ export const map = {
     linkedPart: 'Part {{partNumber}} · {{location}}',
     linkHint: 'A linked area follows the level of its part.',
     unlink: 'Remove the link',
-    searchParts: 'Search number, room or material',
+    searchParts: 'Search no., room, material',
     unlinked: 'This area no longer follows part {{partNumber}}.',
     draftRestored: 'Your unsaved shapes were restored.',
   },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { indexParts } from '@/components/drawing/mapContent';
+import { BELOW_HEADER_TOASTER_ID, renderToastAction } from '@/components/shared/Toasts';
 import type { Drawing, Part, Point } from '@/domain/entities';
 import { isSameFloor } from '@/domain/floors';
 import {
@@ -115,13 +116,11 @@ export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionO
     deleteRecord(context, 'plot', marker.plot);
     setView({ drawingId: marker.plot.drawingId, partId: marker.part.id });
     const toastId = toast(t('map.plot.markerDeleted', { partNumber: marker.part.partNumber }), {
-      action: {
-        label: t('action.undo'),
-        onClick: () => {
-          toast.dismiss(toastId);
-          void restore.run(marker);
-        },
-      },
+      toasterId: BELOW_HEADER_TOASTER_ID,
+      action: renderToastAction(t('action.undo'), () => {
+        toast.dismiss(toastId);
+        void restore.run(marker);
+      }),
     });
   });
 
