@@ -13,6 +13,7 @@ const LAYOUTS = {
   'phone-390': { viewport: VIEWPORTS.phone, deviceScaleFactor: 2 },
   tablet: TABLET,
   'tablet-large-text': { ...TABLET, fontScale: LARGE_FONT_SCALE },
+  'tablet-portrait': { ...TABLET, viewport: VIEWPORTS.portraitTablet },
 };
 const LOCALES = { en: 'en-GB', ja: 'ja-JP' };
 

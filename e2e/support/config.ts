@@ -23,6 +23,7 @@ export const VIEWPORTS = {
   smallPhone: { width: 360, height: 740 },
   phone: { width: 390, height: 844 },
   tablet: { width: 1180, height: 820 },
+  portraitTablet: { width: 768, height: 1024 },
 };
 
 export const baseConfig: PlaywrightTestConfig = {

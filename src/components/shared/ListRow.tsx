@@ -44,23 +44,20 @@ export function ListRow({
 }: ListRowProps) {
   const isButton = role === 'button';
   const hasChevron = onPress && isButton && !actions && !trailing;
-  const texts = (
-    <>
-      <Text variant="strong" numberOfLines={2}>
-        {title}
-      </Text>
-      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-    </>
-  );
+  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
   const content = (
     <>
       {role === 'checkbox' && <CheckMark isChecked={isSelected} />}
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      {trailing ? (
-        <TextWithTrailing trailing={trailing}>{texts}</TextWithTrailing>
-      ) : (
-        <View style={styles.text}>{texts}</View>
-      )}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
+          <Text variant="strong" numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </View>
+        {trailing}
+      </View>
       {hasChevron && <Icon name="chevron-right" size={18} color={colors.textSecondary} />}
       {role === 'radio' && isSelected && <Icon name="check" color={colors.accent} />}
     </>
@@ -82,16 +79,6 @@ export function ListRow({
         <View style={contentStyle}>{content}</View>
       )}
       {actions && <View style={styles.actions}>{actions}</View>}
-    </View>
-  );
-}
-
-function TextWithTrailing({ trailing, children }: { trailing: ReactNode; children: ReactNode }) {
-  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
-  return (
-    <View style={styles.wrappingRow}>
-      <View style={[styles.text, { flexBasis }]}>{children}</View>
-      {trailing}
     </View>
   );
 }
@@ -125,7 +112,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   besideActions: { paddingRight: spacing.xs },
-  wrappingRow: {
+  body: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -133,7 +120,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   tile: {
     width: 44,

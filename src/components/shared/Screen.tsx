@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { colors, sizes, spacing } from '@/theme/theme';
 
@@ -12,6 +13,8 @@ import { IconButton } from './IconButton';
 import { SyncBar } from './SyncBar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const TABLET_SYNC_BAR_WIDTH = 340;
 
 interface ScreenProps {
   title: string;
@@ -29,6 +32,7 @@ export function Screen({ title, subtitle, isRoot, onTitlePress, actions, childre
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
+  const syncBarWidth = TABLET_SYNC_BAR_WIDTH * useFontScale();
   const titleVariant = useWindowDimensions().width < sizes.narrowBreakpoint ? 'heading' : 'title';
 
   const titles = (
@@ -71,7 +75,7 @@ export function Screen({ title, subtitle, isRoot, onTitlePress, actions, childre
           ) : (
             <View style={styles.titles}>{titles}</View>
           )}
-          {isTablet && <SyncBar style={styles.tabletSyncBar} />}
+          {isTablet && <SyncBar style={[styles.tabletSyncBar, { width: syncBarWidth }]} />}
           {actions}
         </View>
       </View>
@@ -87,6 +91,6 @@ const styles = StyleSheet.create({
   titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
-  tabletSyncBar: { width: 340, maxWidth: '42%' },
+  tabletSyncBar: { maxWidth: '42%' },
   body: { flex: 1 },
 });

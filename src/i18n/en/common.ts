@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Sekimap',
+  listSeparator: ', ',
   action: {
     add: 'Add',
     back: 'Back',
@@ -25,6 +26,7 @@ export const common = {
     optional: 'Optional',
     choose: 'Choose',
     chooseDate: 'Choose a date',
+    notEntered: 'Not entered',
     saved: 'Saved',
     saveFailed:
       'Could not save. Your entries are still here. Check the free space on this device and try again.',

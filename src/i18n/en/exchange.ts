@@ -18,7 +18,6 @@ export const exchange = {
   confirmNoPartners:
     'Your company will see it, and so will any partner assigned to this project later.',
   confirmAction: 'Send',
-  listSeparator: ', ',
   error: {
     uploadOffline: 'Uploading needs a connection.',
     downloadOffline: 'Downloading needs a connection.',

@@ -5,7 +5,6 @@ export const people = {
     surveyor: 'Plans, surveys and reports on all of the company’s projects.',
   },
   languageName: { en: 'English', ja: '日本語' },
-  notEntered: 'Not entered',
   viewOnly: 'View only. An admin adds partners and their people.',
   offlineTitle: 'Read-only while offline',
   offlineMessage: 'Changes to people take effect for everyone at once, so they need a connection.',

@@ -148,9 +148,7 @@ export const sync = {
     analysedOn: 'Analysed on',
   },
   value: {
-    empty: 'Not entered',
     unknown: 'Not on this device',
-    separator: ', ',
     outline: '{{width}}% × {{height}}%, {{left}}% from the left, {{top}}% from the top',
     otherColor: 'Other',
   },

@@ -2,7 +2,7 @@ import type { auth as source } from '../en/auth';
 import type { Translation } from '../translation';
 
 export const auth: Translation<typeof source> = {
-  tagline: '石綿の事前調査を、現場から報告まで',
+  tagline: '石綿調査を、現場から報告まで',
   field: {
     email: 'メールアドレス',
     password: 'パスワード',
@@ -29,7 +29,7 @@ export const auth: Translation<typeof source> = {
     forgotPassword: 'パスワードをお忘れの方',
     newHere: 'はじめての方は',
     useInvitation: '招待コードを入力',
-    expiredTitle: 'もう一度ログインしてください',
+    expiredTitle: '再ログインが必要です',
     expiredMessage: 'ログインの有効期限が切れました。データはこの端末に残っています。',
     unsentMessage_other:
       'ログインの有効期限が切れました。同期待ちの{{count, number}}件はこの端末に残っており、ログイン後に送信されます。',

@@ -17,7 +17,7 @@ export const camera: Translation<typeof source> = {
   torchOff: 'ライトを消す',
   pickFromLibrary: 'ライブラリから選ぶ',
   openSettings: '設定を開く',
-  deniedTitle: 'カメラが許可されていません',
+  deniedTitle: 'カメラの許可が必要です',
   deniedMessage:
     '部位の撮影にはカメラを使用します。設定でカメラを許可するか、撮影済みの写真を選んでください。',
   unavailableTitle: 'カメラを起動できません',

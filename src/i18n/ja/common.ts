@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const common: Translation<typeof source> = {
   appName: 'Sekimap',
+  listSeparator: '、',
   action: {
     add: '追加',
     back: '戻る',
@@ -28,6 +29,7 @@ export const common: Translation<typeof source> = {
     optional: '任意',
     choose: '選択してください',
     chooseDate: '日付を選択',
+    notEntered: '未入力',
     saved: '保存しました',
     saveFailed:
       '保存できませんでした。入力内容は残っています。端末の空き容量を確認して、もう一度お試しください。',
@@ -67,7 +69,7 @@ export const common: Translation<typeof source> = {
     offline: 'オフライン',
     failed: '同期エラー',
     syncNow: '今すぐ同期',
-    pending: '同期待ち {{count, number}}件',
+    pending: '同期待ち {{count, number}}',
     conflicts_other: '競合 {{count}}件',
     notSent: '未送信 {{count}}件',
     openDetails: '同期の詳細を開きます',

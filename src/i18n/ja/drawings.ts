@@ -7,7 +7,7 @@ export const drawings: Translation<typeof source> = {
   emptyMessage: '平面図をPDFまたは画像（50 MBまで）で取り込むと、調査位置をプロットできます。',
   emptyReadOnlyMessage: 'この案件はアーカイブ済みのため、図面を追加できません。',
   importAction: '図面を取り込む',
-  importFromLibrary: '写真ライブラリから取り込む',
+  importFromLibrary: 'ライブラリから選ぶ',
   name: '図面名',
   pdfPage: 'PDF {{pageNumber}}ページ',
   image: '画像',
@@ -55,7 +55,7 @@ export const drawings: Translation<typeof source> = {
       message: '通信状況と端末の空き容量を確認して、もう一度お試しください。',
     },
     lowStorage: {
-      title: '空き容量が少なくなっています',
+      title: '空き容量がわずかです',
       message:
         '空き容量が200 MB未満です。ダウンロードすると写真を保存できなくなるおそれがあります。',
     },

@@ -15,13 +15,12 @@ export const exchange: Translation<typeof source> = {
   downloaded: '端末に保存済み',
   uploading: 'アップロード中',
   downloading: 'ダウンロード中',
-  uploaded: '共有ファイルにアップロードしました',
+  uploaded: 'アップロードしました',
   confirmTitle: 'このファイルを送りますか？',
   confirmPartners: '自社のメンバーと、次の協力会社が閲覧できます：{{partners}}',
   confirmNoPartners:
     '自社のメンバーが閲覧できます。今後この案件に割り当てる協力会社も閲覧できます。',
   confirmAction: '送る',
-  listSeparator: '、',
   error: {
     uploadOffline: 'アップロードには通信が必要です。',
     downloadOffline: 'ダウンロードには通信が必要です。',

@@ -29,7 +29,7 @@ export const government: Translation<typeof source> = {
   digitHint: '数字{{digitCount}}桁',
   checkDigitWarning:
     'チェックデジットが一致しません。入力をご確認ください。このままでも出力できます。',
-  issuesTitle_other: '修正が必要な項目：{{count}}件',
+  issuesTitle_other: '要修正の項目：{{count}}件',
   showAllIssues: '{{count}}件すべて表示',
   issue: {
     missing: '{{label}}が未入力です',
@@ -54,7 +54,7 @@ export const government: Translation<typeof source> = {
   readyMessage_other: '石綿あり・みなし含有の{{count, number}}部位をCSVに出力します。',
   noRowsTitle: '出力する部位がありません',
   noRowsMessage: '石綿あり・みなし含有の部位がないため、CSVは見出し行のみになります。',
-  undeterminedTitle: '調査が完了していません',
+  undeterminedTitle: '調査が未完了です',
   undeterminedMessage:
     '未調査 {{unsurveyed, number}}部位、分析待ち {{pendingAnalysis, number}}部位はCSVに含まれませんが、石綿を含む可能性があります。',
   export: 'CSVを出力',

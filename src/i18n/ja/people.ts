@@ -8,7 +8,6 @@ export const people: Translation<typeof source> = {
     surveyor: '自社のすべての案件で、計画・調査・報告ができます。',
   },
   languageName: { en: 'English', ja: '日本語' },
-  notEntered: '未入力',
   viewOnly: '閲覧のみです。協力会社と担当者の登録は管理者が行います。',
   offlineTitle: 'オフライン中は閲覧のみです',
   offlineMessage: 'ユーザーの変更はすぐに全員へ反映されるため、通信が必要です。',

@@ -7,7 +7,7 @@ export const plan: Translation<typeof source> = {
   sampleCount_other: '試料 {{count, number}}',
   photoCount_other: '写真 {{count, number}}枚',
   plotCount_other: 'マーカー {{count, number}}件',
-  emptyTitle: '調査する部位を計画しましょう',
+  emptyTitle: '調査計画を立てましょう',
   emptyMessage: '部屋ごとに標準の部位を追加するか、お手持ちの一覧を取り込めます。',
   readOnlyEmptyMessage: '部位は登録されていません。',
   addPart: '部位を追加',

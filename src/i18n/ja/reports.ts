@@ -9,10 +9,10 @@ export const reports: Translation<typeof source> = {
     analysisRequest: '分析依頼書',
   },
   description: {
-    prelim: '調査結果・位置図・写真台帳',
+    prelim: '結果・位置図・写真台帳',
     prelimAlt: '部屋ごとの結果と写真',
     samplesWaiting_other: '分析待ちの試料 {{count, number}}件',
-    noSamples: '分析待ちの試料はありません',
+    noSamples: '分析待ちの試料なし',
   },
   warning: {
     both_other: '未調査 {{unsurveyedCount, number}}件、未プロット {{count, number}}件',
@@ -32,18 +32,18 @@ export const reports: Translation<typeof source> = {
     tooManyPhotosTitle: '写真が多すぎて1つのファイルに収まりません',
     tooManyPhotosMessage:
       '1つの帳票に入る写真は{{limit, number}}枚までです。階ごとに分けるか、写真を含めずに作成してください。',
-    missingTitle: 'この端末にない画像があります',
+    missingTitle: '未取得の画像があります',
     missingMessage:
       '{{images}}は「未取得」と表示されます。含めるにはインターネットに接続してください。',
     drawingCount_other: '図面 {{count, number}}枚',
     imageList: '{{first}}と{{second}}',
     unconfirmedTitle_other: '未確定の部位番号が{{count, number}}件あります',
     unconfirmedMessage: 'ほかの端末が同じ番号を使っていると、次の同期で番号が変わります。',
-    lowStorageTitle: '空き容量が少なくなっています',
+    lowStorageTitle: '空き容量がわずかです',
     lowStorageMessage:
       '端末の空き容量が200 MB未満です。帳票の作成には図面や写真のダウンロードが必要です。',
     lowStorageConfirm: 'ダウンロードする',
-    noPartsTitle: '部位がまだありません',
+    noPartsTitle: '部位はまだありません',
     noPartsMessage: '「計画」タブで部位を追加してください。',
     noSamplesTitle: '依頼する試料がありません',
     noSamplesMessage: '判定が「分析待ち」で試料番号のある部位が、依頼書に載ります。',

@@ -20,7 +20,7 @@ export const survey: Translation<typeof source> = {
   unplotted: '未プロット',
   notInspected: '調査不能',
   nextUnsurveyed: '次の未調査部位へ',
-  emptyTitle: '部位がまだありません',
+  emptyTitle: '部位はまだありません',
   emptyMessage: '計画に部屋と部位を登録すると、部屋ごとにここへ表示されます。',
   openPlan: '計画を開く',
   choosePartTitle: '部位を選択',

@@ -14,7 +14,7 @@ export const sync: Translation<typeof source> = {
     '端末の設定で日付を修正してください。修正するまで、写真や調査結果に誤った日付が記録されます。',
   failure: {
     server: {
-      title: 'サーバーで問題が発生しています',
+      title: 'サーバーに問題があります',
       message: '入力内容はこの端末に保存されています。自動で再試行します。',
     },
     storageFull: {
@@ -151,9 +151,7 @@ export const sync: Translation<typeof source> = {
     analysedOn: '分析日',
   },
   value: {
-    empty: '未入力',
     unknown: 'この端末にありません',
-    separator: '、',
     outline: '幅{{width}}%×高さ{{height}}%、左から{{left}}%、上から{{top}}%',
     otherColor: 'その他',
   },

@@ -19,12 +19,12 @@ import {
   type ChecklistItem,
 } from '@/domain/plan';
 import { useAccount } from '@/hooks/useAccount';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { usePartOutlines } from '@/hooks/usePartOutlines';
 import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import type { ScreenProps } from '@/navigation/stack';
 import { formatProjectKey } from '@/repositories/localValues';
-import { addParts, listParts } from '@/repositories/parts';
+import { addParts } from '@/repositories/parts';
 import { getPreference, setPreference } from '@/repositories/preferences';
 import { ProjectFooterBar } from '@/screens/Projects/components/ProjectFooterBar';
 import { layout } from '@/theme/layout';
@@ -38,9 +38,7 @@ export function AddRoomsScreen({ navigation, route }: ScreenProps<'AddRooms'>) {
   const { t } = useTranslation();
   const { context } = useAccount();
   const project = useRecord('project', projectId);
-  const planParts = useLiveQuery(['part'], (database) => listParts(database, projectId), [
-    projectId,
-  ]);
+  const planParts = usePartOutlines(projectId);
   const checklistKey = formatProjectKey(projectId, 'roomChecklist');
 
   const { control, scroller, submit } = useRecordForm({
@@ -92,7 +90,9 @@ export function AddRoomsScreen({ navigation, route }: ScreenProps<'AddRooms'>) {
             multiline
           />
           {existingRooms.length > 0 && (
-            <Notice title={t('plan.rooms.existing', { names: existingRooms.join(', ') })} />
+            <Notice
+              title={t('plan.rooms.existing', { names: existingRooms.join(t('listSeparator')) })}
+            />
           )}
           {!isWithinLimit && <Notice tone="danger" title={t('plan.error.partLimit')} />}
         </Card>

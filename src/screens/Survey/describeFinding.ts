@@ -13,5 +13,5 @@ export function describeFinding(t: TFunction, finding: Finding): string {
     sampleId,
   ]
     .filter(Boolean)
-    .join(', ');
+    .join(t('listSeparator'));
 }

@@ -9,7 +9,8 @@ import type { Language } from '@/i18n/i18n';
 import { formatLocation, formatMaterial, formatPartTitle } from '@/i18n/partLabels';
 import type { RepositoryContext } from '@/repositories/context';
 import { getUser } from '@/repositories/directory';
-import { getRecord, listProjectRecords } from '@/repositories/records';
+import { listPartOutlines } from '@/repositories/parts';
+import { getRecord } from '@/repositories/records';
 
 import { listChoices } from './fieldChoices';
 
@@ -76,7 +77,7 @@ function formatOutline(t: TFunction, points: Point[]): string {
 /** Returns the 1-based position that the sort key of `part` has among the project's other parts. */
 function formatPlanPosition({ context }: Wording, part: FieldValues): string | undefined {
   if (typeof part.projectId !== 'string') return undefined;
-  const earlierParts = listProjectRecords(context.database, 'part', part.projectId).filter(
+  const earlierParts = listPartOutlines(context.database, part.projectId).filter(
     ({ id, order }) => id !== part.id && order < Number(part.order),
   );
   return String(earlierParts.length + 1);
@@ -94,7 +95,7 @@ function formatValue(wording: Wording, field: string, values: FieldValues): stri
     return [value]
       .flat()
       .map((item) => choices.find((choice) => choice.value === item)?.label ?? unknownLabel)
-      .join(t('sync.value.separator'));
+      .join(t('listSeparator'));
   }
   if (DATE_FIELDS.includes(field)) return formatDate(language, text);
 

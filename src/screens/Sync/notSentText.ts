@@ -14,7 +14,7 @@ export function formatReason(t: TFunction, entry: NotSentEntry): string {
   }
   const labels = invalidFields.flatMap((field) => getFieldLabel(t, entity, field) ?? []);
   if (reason !== 'invalid' || labels.length === 0) return t(`sync.notSent.reason.${reason}`);
-  return t('sync.notSent.reason.invalidFields', { fields: labels.join(t('sync.value.separator')) });
+  return t('sync.notSent.reason.invalidFields', { fields: labels.join(t('listSeparator')) });
 }
 
 /** Returns a header and one row for each value of `entries`. */

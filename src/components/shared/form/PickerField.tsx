@@ -28,7 +28,8 @@ export function PickerField({
   ...field
 }: PickerFieldProps) {
   const { t } = useTranslation();
-  const shownText = text ?? placeholder ?? t('form.choose');
+  const emptyText = field.disabled ? t('form.notEntered') : (placeholder ?? t('form.choose'));
+  const shownText = text ?? emptyText;
   const isClearable = onClear && text !== null && !field.disabled;
   return (
     <FieldFrame {...field}>

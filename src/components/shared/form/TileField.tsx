@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   withIcon: { minHeight: sizes.control + spacing.xs, paddingLeft: spacing.md },
-  centered: { justifyContent: 'center', gap: spacing.xs + 2 },
+  centered: { justifyContent: 'center', gap: spacing.xs + 2, paddingHorizontal: 2 },
   dot: { width: spacing.md, height: spacing.md, borderRadius: radius.full },
   label: { flexShrink: 1, fontSize: 14 },
   centeredLabel: { textAlign: 'center' },

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +8,7 @@ import { colors, spacing } from '@/theme/theme';
 import { ListRow } from '../ListRow';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
+import { VirtualList } from '../VirtualList';
 import { Sheet } from './Sheet';
 
 export interface PickerOption {
@@ -76,11 +76,9 @@ export function SearchPickerSheet({
           {emptyMessage}
         </Text>
       )}
-      <FlashList
+      <VirtualList
         data={options.filter((option) => matches([option.label, option.description ?? null]))}
         keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <ListRow
             role="radio"

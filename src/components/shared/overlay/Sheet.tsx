@@ -14,6 +14,7 @@ import { Overlay } from './OverlayHost';
 
 const OPEN_DURATION_MS = 160;
 const OPEN_DISTANCE = 40;
+const TABLET_LIST_MAX_HEIGHT = 680;
 
 interface SheetProps {
   title: string;
@@ -80,7 +81,7 @@ function SheetPanel({ title, subtitle, onClose, footer, layout = 'padded', child
           style={[
             styles.panel,
             isTablet ? styles.tabletPanel : { paddingBottom: insets.bottom + spacing.lg },
-            layout === 'list' && styles.fill,
+            layout === 'list' && (isTablet ? styles.tabletList : styles.fill),
             panelStyle,
           ]}
         >
@@ -128,6 +129,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
     paddingBottom: spacing.lg,
   },
+  tabletList: { flex: 1, maxHeight: TABLET_LIST_MAX_HEIGHT },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { colors, radius, shadows, spacing } from '@/theme/theme';
 
@@ -22,11 +23,12 @@ export function LegendPanel({ children }: { children: ReactNode }) {
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (isTablet) {
     return (
-      <Card isList style={styles.sidePanel}>
+      <Card isList style={[styles.sidePanel, { width: SIDE_PANEL_WIDTH * fontScale }]}>
         {children}
         <MapKey />
       </Card>
@@ -50,7 +52,7 @@ export function LegendPanel({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  sidePanel: { width: SIDE_PANEL_WIDTH, paddingTop: spacing.xs },
+  sidePanel: { paddingTop: spacing.xs },
   bottomPanel: {
     marginTop: -radius.card,
     borderTopLeftRadius: radius.card,

@@ -80,7 +80,7 @@ export function UserSheet({ user, isLastAdmin, onClose }: UserSheetProps) {
       }
     >
       <FieldFrame label={t('auth.field.qualificationNo')}>
-        <Text>{user.qualificationNo ?? t('people.notEntered')}</Text>
+        <Text>{user.qualificationNo ?? t('form.notEntered')}</Text>
       </FieldFrame>
       {user.role !== 'partner' && (
         <RoleField

@@ -76,7 +76,7 @@ export function useExchange(project: Project): Exchange {
   async function confirmAudience(fileName: string): Promise<boolean> {
     // A partner is not told which other partners are assigned.
     if (!isCompanyMember(user)) return true;
-    const partners = listPartnerNames(context.database, project).join(t('exchange.listSeparator'));
+    const partners = listPartnerNames(context.database, project).join(t('listSeparator'));
     const audience = partners
       ? t('exchange.confirmPartners', { partners })
       : t('exchange.confirmNoPartners');

@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/shared/Button';
 import type { FindingChange, PartSummary } from '@/domain/findings';
+import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
 
 import type { Selection } from '../hooks/useSelection';
@@ -64,7 +65,7 @@ export function SelectionBar({
         label={count > 0 ? t('survey.selection.edit', { count }) : t('action.edit')}
         disabled={count === 0}
         onPress={startEditing}
-        style={styles.main}
+        style={layout.rowButton}
       />
       {isEditing && (
         <BulkEditSheet
@@ -80,6 +81,5 @@ export function SelectionBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.sm },
-  secondary: { paddingHorizontal: spacing.lg },
-  main: { flex: 1, paddingHorizontal: spacing.md },
+  secondary: { paddingHorizontal: spacing.md },
 });

@@ -36,7 +36,7 @@ function describeUnseenChildren(t: TFunction, { unseenChildren }: Conflict): Fie
   const counts = [...groupBy(unseenChildren, ({ entity }) => entity)].map(
     ([entity, children]) => `${t(`sync.entity.${entity}`)} × ${children.length}`,
   );
-  const text = counts.join(t('sync.value.separator')) || null;
+  const text = counts.join(t('listSeparator')) || null;
   return { key: 'unseenChildren', label: t('sync.conflicts.added'), text };
 }
 
@@ -81,5 +81,5 @@ export function ConflictCard({ conflict, onKeepMine, onKeepServer }: ConflictCar
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
   buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -42,14 +42,14 @@ export function ConflictComparison({
       <View
         accessible
         role="group"
-        aria-label={`${t(`sync.conflicts.${side}`)}: ${text ?? t('sync.value.empty')}`}
+        aria-label={`${t(`sync.conflicts.${side}`)}: ${text ?? t('form.notEntered')}`}
         style={[styles.value, side === 'mine' && styles.mine]}
       >
         {key === 'judgement' ? (
           <JudgementBadge judgement={record.judgement as Judgement} />
         ) : (
           <Text color={text === null ? colors.textSecondary : colors.text} style={styles.text}>
-            {text ?? t('sync.value.empty')}
+            {text ?? t('form.notEntered')}
           </Text>
         )}
       </View>
