@@ -51,6 +51,7 @@ export const sizes = {
   touchTarget: 48,
   narrowBreakpoint: 380,
   tabletBreakpoint: 768,
+  wideBreakpoint: 960,
   formColumn: 720,
   dialog: 480,
   tabRail: 96,

@@ -8,6 +8,7 @@ import { getCompletionPercent } from '@/domain/completion';
 import type { Project } from '@/domain/entities';
 import { isProjectReadOnly } from '@/domain/permissions';
 import { useIsTablet } from '@/hooks/useIsTablet';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useRecord } from '@/hooks/useRecord';
 import { ProjectTabs, type ProjectTabParamList } from '@/navigation/ProjectTabs';
@@ -26,6 +27,7 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
   const { projectId } = route.params;
   const { t } = useTranslation();
   const isTablet = useIsTablet();
+  const isWide = useIsWide();
   const project = useRecord('project', projectId);
   const client = useRecord('client', project?.clientId);
   const progress = useLiveQuery(['part'], (database) => getProjectProgress(database, projectId), [
@@ -35,7 +37,7 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
 
   const { partCount, surveyedCount, pendingAnalysisCount } = progress;
   const subtitle = [
-    isTablet && client?.name,
+    isWide && client?.name,
     partCount === 0
       ? t('projects.noParts')
       : t('projects.progress', { surveyedCount, count: partCount }),

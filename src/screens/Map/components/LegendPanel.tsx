@@ -52,7 +52,7 @@ export function LegendPanel({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  sidePanel: { paddingTop: spacing.xs },
+  sidePanel: { maxWidth: '45%', paddingTop: spacing.xs },
   bottomPanel: {
     marginTop: -radius.card,
     borderTopLeftRadius: radius.card,
