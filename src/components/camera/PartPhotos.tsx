@@ -71,6 +71,7 @@ export function PartPhotos({ part, isReadOnly, layout = 'strip', children }: Par
         <Notice
           tone="danger"
           title={t('camera.uploadFailedNotice')}
+          message={t('camera.uploadFailedMessage')}
           action={{ label: t('action.retry'), onPress: upload.retry }}
         />
       )}

@@ -46,7 +46,11 @@ export function Notice({
           )}
         </View>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable
+            hitSlop={{ left: spacing.xl }}
+            onPress={() => action.onPress()}
+            style={styles.action}
+          >
             <Text variant="strong" color={color}>
               {action.label}
             </Text>
@@ -77,10 +81,8 @@ const styles = StyleSheet.create({
   text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   action: {
     minHeight: sizes.touchTarget,
-    minWidth: sizes.touchTarget,
     // The touch target is higher than the label, so it may take the padding.
     marginVertical: -spacing.md,
-    alignItems: 'flex-end',
     justifyContent: 'center',
   },
 });

@@ -11,7 +11,6 @@ export const common = {
     discard: 'Discard',
     done: 'Done',
     edit: 'Edit',
-    more: 'More',
     open: 'Open',
     retry: 'Try again',
     save: 'Save',
@@ -25,7 +24,7 @@ export const common = {
   form: {
     optional: 'Optional',
     choose: 'Choose',
-    chooseDate: 'Choose a date',
+    chooseDate: 'Choose date',
     notEntered: 'Not entered',
     saved: 'Saved',
     saveFailed:
@@ -63,7 +62,7 @@ export const common = {
   syncBar: {
     online: 'Online',
     offline: 'Offline',
-    failed: 'Sync problem',
+    failed: 'Sync failed',
     syncNow: 'Sync now',
     pending: '{{count, number}} pending',
     conflicts_one: '{{count}} conflict',

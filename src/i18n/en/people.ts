@@ -38,6 +38,7 @@ export const people = {
   },
   invitations: {
     title: 'Invitations',
+    sheetTitle: 'Invitation',
     status: {
       queued: 'Waiting to be sent',
       sent: 'Sent, valid until {{date}}',

@@ -39,6 +39,7 @@ export const people: Translation<typeof source> = {
   },
   invitations: {
     title: '招待中',
+    sheetTitle: '招待',
     status: {
       queued: '送信待ち',
       sent: '送信済み（{{date}}まで有効）',

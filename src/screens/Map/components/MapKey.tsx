@@ -20,16 +20,18 @@ export function MapKey() {
           </Text>
         </View>
       ))}
-      {LEVELS.map((level) => (
-        <View key={level} style={styles.entry}>
-          <View style={[styles.area, { borderColor: LEVEL_APPEARANCE[level].color }]}>
-            <View style={[styles.areaFill, { backgroundColor: LEVEL_APPEARANCE[level].color }]} />
+      <View style={styles.levels}>
+        {LEVELS.map((level) => (
+          <View key={level} style={styles.entry}>
+            <View style={[styles.area, { borderColor: LEVEL_APPEARANCE[level].color }]}>
+              <View style={[styles.areaFill, { backgroundColor: LEVEL_APPEARANCE[level].color }]} />
+            </View>
+            <Text variant="badge" color={colors.textSecondary}>
+              {t('level.long', { level })}
+            </Text>
           </View>
-          <Text variant="badge" color={colors.textSecondary}>
-            {t('level.long', { level })}
-          </Text>
-        </View>
-      ))}
+        ))}
+      </View>
     </View>
   );
 }
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  levels: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', columnGap: spacing.md },
   entry: { flexDirection: 'row', alignItems: 'center', minHeight: spacing.xl },
   area: { width: spacing.lg, height: spacing.md, marginHorizontal: spacing.xs, borderWidth: 1.5 },
   areaFill: { flex: 1, opacity: opacity.impactFill },

@@ -82,8 +82,8 @@ export function InvitationList({ invitations, isLoading, hasFailed, reload }: In
       )}
       {selectedInvitation && (
         <ActionSheet
-          title={selectedInvitation.email}
-          subtitle={describeInvitation(selectedInvitation)}
+          title={t('people.invitations.sheetTitle')}
+          subtitle={`${selectedInvitation.email}\n${describeInvitation(selectedInvitation)}`}
           onClose={() => setSelectedInvitation(undefined)}
           actions={[
             {
