@@ -43,14 +43,14 @@ const { values: options } = parseArgs({
 
 const children: ChildProcess[] = [];
 
-async function exit(exitCode: number): Promise<never> {
+async function stopAndExit(exitCode: number): Promise<never> {
   await Promise.all(children.map((child) => stopProcess(child.removeAllListeners('exit'))));
   process.exit(exitCode);
 }
 
 function superviseProcess(child: ChildProcess): ChildProcess {
   children.push(child);
-  return child.on('exit', (exitCode) => void exit(exitCode ?? 0));
+  return child.on('exit', (exitCode) => void stopAndExit(exitCode ?? 0));
 }
 
 function findLanHost(): string {
@@ -131,7 +131,7 @@ async function startMetro(
   await waitUntilListening(`http://localhost:${port}/status`, superviseProcess(child));
 }
 
-async function start(): Promise<void> {
+async function startServices(): Promise<void> {
   const apiPort = await reserveOptionPort('api-port');
   const metroPort = await reserveOptionPort('metro-port');
   const previewPort = await reserveOptionPort('preview-port');
@@ -162,10 +162,10 @@ Sekimap is running. Ctrl-C stops it.
 `);
 }
 
-process.on('SIGINT', () => void exit(0));
-process.on('SIGTERM', () => void exit(0));
+process.on('SIGINT', () => void stopAndExit(0));
+process.on('SIGTERM', () => void stopAndExit(0));
 
-start().catch((error: Error) => {
+startServices().catch((error: Error) => {
   console.error(error.message);
-  return exit(1);
+  return stopAndExit(1);
 });

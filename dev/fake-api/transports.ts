@@ -65,19 +65,24 @@ export function createFileTransport(
   handleRequest: RequestHandler,
   files: FileStore,
 ): FileTransport {
-  function send(method: string, url: string, bearer: string, body?: object): Promise<FakeResponse> {
+  function sendRequest(
+    method: string,
+    url: string,
+    bearer: string,
+    body?: object,
+  ): Promise<FakeResponse> {
     return handleRequest({ method, path: new URL(url).pathname, query: {}, bearer, body });
   }
 
   return {
     async upload({ url, accessToken, path, fields, onProgress }): Promise<TransferResponse> {
       const file = await files.readBytes(path);
-      const response = await send('POST', url, accessToken, { ...fields, file });
+      const response = await sendRequest('POST', url, accessToken, { ...fields, file });
       onProgress(1);
       return { status: response.status, body: JSON.stringify(response.body) };
     },
     async download({ url, accessToken, path, onProgress }): Promise<TransferResponse> {
-      const response = await send('GET', url, accessToken);
+      const response = await sendRequest('GET', url, accessToken);
       const body = serializeBody(response);
       await files.writeBytes(path, typeof body === 'string' ? Buffer.from(body) : body);
       onProgress(1);

@@ -28,7 +28,7 @@ export function createApiClient(
   let tokens = initialTokens;
   let activeRenewal: Promise<void> | null = null;
 
-  async function renew(): Promise<void> {
+  async function replaceExpiredTokens(): Promise<void> {
     const expiredTokens = tokens;
     try {
       const renewedTokens = await renewTokens(anonymousHttp, expiredTokens.refreshToken);
@@ -54,7 +54,7 @@ export function createApiClient(
     } catch (error) {
       if (!hasStatus(error, 401)) throw error;
       if (tokens === usedTokens) {
-        activeRenewal ??= renew().finally(() => (activeRenewal = null));
+        activeRenewal ??= replaceExpiredTokens().finally(() => (activeRenewal = null));
         await activeRenewal;
       }
       return request(tokens.accessToken);

@@ -75,7 +75,7 @@ it('countOutdatedParts counts the parts that disagree with the stored result', (
 });
 
 describe('createLabResultSchema', () => {
-  function parse(values: Partial<LabResultValues>, parts: Partial<PartSummary>[] = [PENDING]) {
+  function parseForm(values: Partial<LabResultValues>, parts: Partial<PartSummary>[] = [PENDING]) {
     return createLabResultSchema(buildGroup(parts)).safeParse({
       ...getNewLabResultValues([], NOW),
       ...values,
@@ -83,19 +83,19 @@ describe('createLabResultSchema', () => {
   }
 
   it('requires a result', () => {
-    expect(parse({}).error?.issues).toMatchObject([
+    expect(parseForm({}).error?.issues).toMatchObject([
       { path: ['result'], message: 'validation.choiceRequired' },
     ]);
   });
 
   it('requires an asbestos type when detected', () => {
-    expect(parse({ result: 'detected' }).error?.issues).toMatchObject([
+    expect(parseForm({ result: 'detected' }).error?.issues).toMatchObject([
       { path: ['asbestosTypes'] },
     ]);
   });
 
   it('requires a level when the material suggests none', () => {
-    const parsed = parse({ result: 'detected', asbestosTypes: ['amosite'] }, [
+    const parsed = parseForm({ result: 'detected', asbestosTypes: ['amosite'] }, [
       { ...PENDING, materialCategory: 'Gasket' },
     ]);
     expect(parsed.error?.issues).toMatchObject([{ path: ['levelChoices'] }]);
@@ -103,7 +103,7 @@ describe('createLabResultSchema', () => {
 
   it('drops the asbestos types when not detected', () => {
     expect(
-      parse({ result: 'notDetected', asbestosTypes: ['amosite'] }).data?.asbestosTypes,
+      parseForm({ result: 'notDetected', asbestosTypes: ['amosite'] }).data?.asbestosTypes,
     ).toEqual([]);
   });
 });

@@ -1,12 +1,12 @@
 import { buildRecord } from '../../test/factories';
 import { getPartSurveyValues, partSurveySchema, type PartSurveyValues } from './partSurveyForm';
 
-function parse(values: Partial<PartSurveyValues>) {
+function parseForm(values: Partial<PartSurveyValues>) {
   return partSurveySchema.safeParse({ ...getPartSurveyValues(buildRecord('part')), ...values });
 }
 
 function listInvalidFields(values: Partial<PartSurveyValues>) {
-  return parse(values).error?.issues.map((issue) => issue.path.join('.')) ?? [];
+  return parseForm(values).error?.issues.map((issue) => issue.path.join('.')) ?? [];
 }
 
 it.each(['present', 'deemedPresent'] as const)('requires a level for %s', (judgement) => {
@@ -14,7 +14,7 @@ it.each(['present', 'deemedPresent'] as const)('requires a level for %s', (judge
 });
 
 it('drops the level of an absent part', () => {
-  expect(parse({ judgement: 'absent', level: 1 }).data?.level).toBeNull();
+  expect(parseForm({ judgement: 'absent', level: 1 }).data?.level).toBeNull();
 });
 
 it('requires a reason for a part that could not be inspected', () => {
@@ -42,19 +42,19 @@ it('lets a part that could not be inspected be deemed present', () => {
 
 it('drops the reason once the part has been inspected', () => {
   expect(
-    parse({ isInaccessible: false, inaccessibleReason: 'Locked' }).data?.inaccessibleReason,
+    parseForm({ isInaccessible: false, inaccessibleReason: 'Locked' }).data?.inaccessibleReason,
   ).toBeNull();
 });
 
 it('reads a full-width quantity', () => {
-  expect(parse({ quantity: '１２．５', quantityUnit: 'm' }).data).toMatchObject({
+  expect(parseForm({ quantity: '１２．５', quantityUnit: 'm' }).data).toMatchObject({
     quantity: 12.5,
     quantityUnit: 'm',
   });
 });
 
 it('stores no unit without a quantity', () => {
-  expect(parse({ quantity: '' }).data).toMatchObject({ quantity: null, quantityUnit: null });
+  expect(parseForm({ quantity: '' }).data).toMatchObject({ quantity: null, quantityUnit: null });
 });
 
 it.each(['-1', 'about 3', '1,5', '9'.repeat(20)])('refuses the quantity %s', (quantity) => {
@@ -62,5 +62,5 @@ it.each(['-1', 'about 3', '1,5', '9'.repeat(20)])('refuses the quantity %s', (qu
 });
 
 it('folds the width of a sample ID', () => {
-  expect(parse({ sampleId: ' Ｓ－０１２　' }).data?.sampleId).toBe('S-012');
+  expect(parseForm({ sampleId: ' Ｓ－０１２　' }).data?.sampleId).toBe('S-012');
 });

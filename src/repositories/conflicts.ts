@@ -94,7 +94,10 @@ export function keepMine(context: RepositoryContext, key: RecordKey): void {
 
     const baseVersion = base.record.version;
     const kind = getCurrentKind(change.conflict, base);
-    requeue(context, { ...change, ...getOverridingEdit(database, change, kind, baseVersion) });
+    requeueChange(context, {
+      ...change,
+      ...getOverridingEdit(database, change, kind, baseVersion),
+    });
     successors.forEach((successor) => saveChange(context, { ...successor, baseVersion }));
     refreshRowAndChildren(context, key);
 
@@ -122,7 +125,7 @@ function getOverridingEdit(
 }
 
 /** The server remembers the result of a change id, so a new attempt needs a new id. */
-function requeue(context: RepositoryContext, change: PendingChange): void {
+function requeueChange(context: RepositoryContext, change: PendingChange): void {
   saveChange(context, { ...change, id: context.createId(), state: 'queued', conflict: null });
 }
 
@@ -154,7 +157,7 @@ function requeueUnblockedConflicts(context: RepositoryContext): void {
     if (change.conflict?.kind !== 'parentDeleted') continue;
     const { deletedParents } = change.conflict;
     if (deletedParents.every((parent) => restoredKeys.has(formatRecordKey(parent)))) {
-      requeue(context, change);
+      requeueChange(context, change);
     }
   }
 }

@@ -7,7 +7,7 @@ import { createLiveUpdates, REFUSAL_RETRY_DELAY_MS } from './liveUpdates';
 jest.mock('socket.io-client', () => ({ io: jest.fn() }));
 jest.useFakeTimers();
 
-function connect(getAccessToken = async () => 'token') {
+function connectSocket(getAccessToken = async () => 'token') {
   const socket = Object.assign(new EventEmitter(), {
     active: true,
     connect: jest.fn(),
@@ -23,11 +23,11 @@ function connect(getAccessToken = async () => 'token') {
 }
 
 test('only the WebSocket transport is used', () => {
-  expect(connect().options.transports).toEqual(['websocket']);
+  expect(connectSocket().options.transports).toEqual(['websocket']);
 });
 
 test('each handshake sends the current token', async () => {
-  const { options } = connect(
+  const { options } = connectSocket(
     jest.fn().mockResolvedValueOnce('first').mockResolvedValueOnce('second'),
   );
 
@@ -37,7 +37,7 @@ test('each handshake sends the current token', async () => {
 });
 
 test.each(['changed', 'connect'])('the event %s prompts a pull', (event) => {
-  const { socket, onChange } = connect();
+  const { socket, onChange } = connectSocket();
 
   socket.emit(event);
 
@@ -45,7 +45,7 @@ test.each(['changed', 'connect'])('the event %s prompts a pull', (event) => {
 });
 
 test('a refused connection is tried again', () => {
-  const { socket } = connect();
+  const { socket } = connectSocket();
   socket.active = false;
 
   socket.emit('connect_error');
@@ -55,7 +55,7 @@ test('a refused connection is tried again', () => {
 });
 
 test('disconnecting cancels the retry', () => {
-  const { socket, disconnect } = connect();
+  const { socket, disconnect } = connectSocket();
   socket.active = false;
   socket.emit('connect_error');
 

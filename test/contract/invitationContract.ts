@@ -14,13 +14,13 @@ export function describeInvitationContract(getProvisioner: GetProvisioner): void
       ({ email } = generateCredentials('invitee'));
     });
 
-    function invite(account: Account, address = email): Promise<AxiosResponse> {
+    function sendInvitation(account: Account, address = email): Promise<AxiosResponse> {
       const data = { email: address, role: 'surveyor', companyId: company.id };
       return sendRequest(account, { method: 'POST', url: '/invites', data });
     }
 
     it('returns the invitation without its code', async () => {
-      expect((await invite(company.admin)).data).toEqual({
+      expect((await sendInvitation(company.admin)).data).toEqual({
         id: expect.any(String),
         email,
         role: 'surveyor',
@@ -31,7 +31,7 @@ export function describeInvitationContract(getProvisioner: GetProvisioner): void
     });
 
     it('lists an open invitation', async () => {
-      await invite(company.admin);
+      await sendInvitation(company.admin);
 
       const { data } = await sendRequest(company.admin, { url: '/invites' });
 
@@ -39,21 +39,21 @@ export function describeInvitationContract(getProvisioner: GetProvisioner): void
     });
 
     it('refuses a second invitation in another letter case', async () => {
-      await invite(company.admin);
+      await sendInvitation(company.admin);
 
-      const { data } = await invite(company.admin, email.toUpperCase());
+      const { data } = await sendInvitation(company.admin, email.toUpperCase());
 
       expect(data.error.code).toBe('already_invited');
     });
 
     it('refuses the address of a user', async () => {
-      const { data } = await invite(company.admin, company.admin.email);
+      const { data } = await sendInvitation(company.admin, company.admin.email);
 
       expect(data.error.code).toBe('email_taken');
     });
 
     it('refuses a surveyor', async () => {
-      expect((await invite(await company.addSurveyor())).status).toBe(403);
+      expect((await sendInvitation(await company.addSurveyor())).status).toBe(403);
     });
   });
 }

@@ -39,7 +39,7 @@ export function wrapText(text: string, width: number, font: Font): string[] {
     lineEms = 0;
   }
 
-  function append(token: string): void {
+  function appendToken(token: string): void {
     if (line !== '' && lineEms + measureEms(token.trimEnd()) > maxEms) endLine();
     line += token;
     lineEms += measureEms(token);
@@ -51,9 +51,9 @@ export function wrapText(text: string, width: number, font: Font): string[] {
       endLine();
     } else if (measureEms(token.trimEnd()) > maxEms) {
       if (line !== '') endLine();
-      [...token].forEach(append);
+      [...token].forEach(appendToken);
     } else {
-      append(token);
+      appendToken(token);
     }
   }
   endLine();

@@ -23,22 +23,22 @@ export function TextSheet({ initialText, onSubmit, onClose }: TextSheetProps) {
   const result = requiredName.safeParse(text);
   const errorKey = isSubmitted ? result.error?.issues[0]?.message : undefined;
 
-  function submit(): void {
+  function submitText(): void {
     setIsSubmitted(true);
     if (!result.success) return;
     onSubmit(result.data);
     onClose();
   }
 
-  async function close(): Promise<void> {
+  async function closeSheet(): Promise<void> {
     if (text === initialText || (await askToDiscard())) onClose();
   }
 
   return (
     <Sheet
       title={t(initialText ? 'map.editor.editText' : 'map.editor.addText')}
-      onClose={close}
-      footer={<Button label={t('action.done')} onPress={submit} />}
+      onClose={closeSheet}
+      footer={<Button label={t('action.done')} onPress={submitText} />}
     >
       <TextField
         label={t('map.editor.textField')}
@@ -47,7 +47,7 @@ export function TextSheet({ initialText, onSubmit, onClose }: TextSheetProps) {
         autoFocus
         enterKeyHint="done"
         onChange={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitText}
       />
     </Sheet>
   );

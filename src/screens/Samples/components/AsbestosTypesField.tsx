@@ -14,7 +14,7 @@ interface AsbestosTypesFieldProps extends Omit<FieldProps, 'label'> {
 export function AsbestosTypesField({ value, onChange, ...field }: AsbestosTypesFieldProps) {
   const { t } = useTranslation();
 
-  function toggle(type: AsbestosType): void {
+  function toggleType(type: AsbestosType): void {
     if (field.disabled) return;
     onChange(value.includes(type) ? value.filter((other) => other !== type) : [...value, type]);
   }
@@ -32,7 +32,7 @@ export function AsbestosTypesField({ value, onChange, ...field }: AsbestosTypesF
               label={t(`asbestosType.${type}`)}
               isSelected={isSelected}
               disabled={field.disabled && !isSelected}
-              onPress={() => toggle(type)}
+              onPress={() => toggleType(type)}
             />
           );
         })}

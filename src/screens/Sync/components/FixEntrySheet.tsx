@@ -32,7 +32,7 @@ export function FixEntrySheet({ entry, fields, onSubmit, onClose }: FixEntryShee
   const [inputs, setInputs] = useState<FieldValues>({});
   const [errors, setErrors] = useState<Record<string, string>>({});
 
-  function submit(): void {
+  function submitValues(): void {
     const values = { ...inputs };
     const newErrors: Record<string, string> = {};
     for (const { name, input } of fields) {
@@ -47,7 +47,7 @@ export function FixEntrySheet({ entry, fields, onSubmit, onClose }: FixEntryShee
     if (Object.keys(newErrors).length === 0) onSubmit(values);
   }
 
-  async function close(): Promise<void> {
+  async function closeSheet(): Promise<void> {
     if (Object.keys(inputs).length === 0 || (await askToDiscard())) onClose();
   }
 
@@ -95,8 +95,8 @@ export function FixEntrySheet({ entry, fields, onSubmit, onClose }: FixEntryShee
     <Sheet
       title={t('sync.notSent.fix')}
       subtitle={formatRecordTitle(t, entry.entity, entry.subject)}
-      onClose={() => void close()}
-      footer={<Button icon="send" label={t('sync.notSent.resend')} onPress={submit} />}
+      onClose={() => void closeSheet()}
+      footer={<Button icon="send" label={t('sync.notSent.resend')} onPress={submitValues} />}
     >
       {fields.map(renderField)}
     </Sheet>
@@ -115,7 +115,7 @@ function ChoiceField({ label, choices, value, onChange }: ChoiceFieldProps) {
   const isMultiple = Array.isArray(value);
   const isSelected = (choice: Choice): boolean => [value].flat().includes(choice.value);
 
-  function select(pressed: Choice): void {
+  function selectChoice(pressed: Choice): void {
     const toggled = choices.filter((choice) => isSelected(choice) !== (choice === pressed));
     onChange(isMultiple ? toggled.map((choice) => choice.value) : pressed.value);
   }
@@ -130,7 +130,7 @@ function ChoiceField({ label, choices, value, onChange }: ChoiceFieldProps) {
             role={isMultiple ? 'checkbox' : 'radio'}
             label={choice.label}
             isSelected={isSelected(choice)}
-            onPress={() => select(choice)}
+            onPress={() => selectChoice(choice)}
           />
         ))}
       </View>
