@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import type { EntityName } from '@/domain/entities';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 /** `index` selects among the records or conflicts that the device has at that moment. */
 export type UserAction =

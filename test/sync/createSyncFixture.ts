@@ -20,7 +20,7 @@ export function answerWithError(status: number, code: string): Interceptor {
 }
 
 /** A device on the fake API, whose requests a test can inspect and intercept. */
-export class FakeApiDevice extends TestDevice {
+class FakeApiDevice extends TestDevice {
   readonly requests: FakeRequest[] = [];
   private readonly interceptors = new Map<string, Interceptor>();
 

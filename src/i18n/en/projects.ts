@@ -31,7 +31,6 @@ export const projects = {
     accountHint: 'Name, password, language, sign-out',
   },
   section: {
-    project: 'Project',
     building: 'Building',
     survey: 'Survey',
   },

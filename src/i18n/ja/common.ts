@@ -14,7 +14,6 @@ export const common: Translation<typeof source> = {
     discard: '破棄',
     done: '完了',
     edit: '編集',
-    more: 'その他の操作',
     open: '開く',
     retry: '再試行',
     save: '保存',

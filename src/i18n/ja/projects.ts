@@ -33,7 +33,6 @@ export const projects: Translation<typeof source> = {
     accountHint: '氏名・パスワード・言語・ログアウト',
   },
   section: {
-    project: '案件',
     building: '建物',
     survey: '調査',
   },
