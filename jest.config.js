@@ -32,7 +32,10 @@ module.exports = {
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['**/*.test.tsx', '<rootDir>/src/platform/native/**/*.test.ts'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/setup/nativeLibraries.ts'],
+      setupFilesAfterEnv: [
+        '<rootDir>/test/setup/nativeLibraries.ts',
+        '<rootDir>/test/setup/testingLibrary.ts',
+      ],
       transformIgnorePatterns: [
         `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
         '/node_modules/react-native-reanimated/plugin/',

@@ -120,6 +120,15 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
   await act(async () => void fireEvent.press(control));
 }
 
+/** Presses the button twice before the app can render again, as a double tap does. */
+export async function pressTwice(name: string): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 /** Opens a project from the project list, and optionally one of its tabs. */
 export async function openProject(projectName: string, tabLabel?: string): Promise<void> {
   fireEvent.press(await screen.findByText(projectName));

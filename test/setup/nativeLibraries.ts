@@ -1,4 +1,3 @@
-import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -26,4 +25,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 setUpTests();
-configure({ asyncUtilTimeout: 10_000 });

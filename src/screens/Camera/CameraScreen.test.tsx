@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Interceptor } from '../../../dev/fake-api/FakeApi';
 import { fakeCamera } from '../../../test/fakes/fakeCamera';
-import { openProject, press, renderApp, t } from '../../../test/renderApp';
+import { openProject, press, pressTwice, renderApp, t } from '../../../test/renderApp';
 import { seedProject } from '../../../test/seedProject';
 
 jest.mock('expo-camera', () => jest.requireActual('../../../test/fakes/fakeCamera'));
@@ -13,8 +13,9 @@ async function openCamera(projectName: string): Promise<void> {
   await openProject(projectName, 'Survey');
   await press(/^Part 1,/);
   await press('Photo');
-  if (fakeCamera.isGranted)
-    fireEvent(await screen.findByTestId('viewfinder'), 'layout', LAYOUT_EVENT);
+  if (!fakeCamera.isGranted) return;
+  const viewfinder = await screen.findByTestId('viewfinder');
+  await act(async () => fireEvent(viewfinder, 'layout', LAYOUT_EVENT));
 }
 
 async function renderCamera({
@@ -106,12 +107,8 @@ test('a retake removes the shot', async () => {
 test('a double tap on Save stores one photo', async () => {
   const { api } = await renderCamera();
   await press('Take photo');
-  const saveButton = await screen.findByRole('button', { name: 'Save' });
 
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
+  await pressTwice('Save');
 
   await screen.findByRole('button', { name: 'Photo 1, Uploaded' });
   expect(await api.listRecords('photo')).toHaveLength(1);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { press, renderApp, t } from '../../../test/renderApp';
+import { press, pressTwice, renderApp, t } from '../../../test/renderApp';
 import { seedProject } from '../../../test/seedProject';
 
 async function openClients(options = {}) {
@@ -14,9 +14,7 @@ test('a double tap on Save creates one client', async () => {
   await press('New client');
   fireEvent.changeText(screen.getByLabelText('Client name'), '山手商事');
 
-  const saveButton = screen.getByRole('button', { name: 'Save client' });
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
+  await pressTwice('Save client');
 
   expect(await screen.findByText('1 client')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { seedPhoto } from '../../../dev/server/demo/photos';
 import { getFixturePath } from '../../../test/fixturePaths';
-import { openProject, press, renderApp, t } from '../../../test/renderApp';
+import { openProject, press, pressTwice, renderApp, t } from '../../../test/renderApp';
 import { seedProject } from '../../../test/seedProject';
 
 async function openPlan(parts = [], options = {}) {
@@ -101,9 +101,7 @@ test('a double tap on Import adds the parts once', async () => {
   await press('Import plan');
   await chooseFile(app, readFileSync(getFixturePath('plan.csv')));
 
-  const importButton = await screen.findByRole('button', { name: 'Import 4 parts' });
-  fireEvent.press(importButton);
-  fireEvent.press(importButton);
+  await pressTwice('Import 4 parts');
 
   expect(await screen.findByText('4 parts · 3 rooms · 4 samples')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFields } from '../../../test/factories';
 import { press, t } from '../../../test/renderApp';
@@ -39,7 +39,8 @@ it('filters the unsurveyed parts', async () => {
 it('filters the unplotted parts', async () => {
   const { api, seeded, notifyChange } = await openSurveyTab([{}, {}]);
   const projectId = seeded.project.id;
-  const [drawing] = await seedDrawings(api, projectId, 1);
+  // The app's timers fire while the drawing's files are read.
+  const [drawing] = await act(() => seedDrawings(api, projectId, 1));
   await api.createRecord(
     'plot',
     buildFields('plot', { projectId, drawingId: drawing.id, partId: seeded.parts[0].id }),
