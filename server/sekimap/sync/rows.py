@@ -33,9 +33,14 @@ Row = dict[str, Any]
 
 
 def match_ids(column: Any, ids: Collection[str]) -> ColumnElement[bool]:
-    """Binds `ids` as one array parameter, which is faster than an IN list of that length."""
+    """Binds `ids` as one array parameter, which is faster than an IN list of that length.
+
+    The subquery hides the array's length from the planner, which would otherwise prefer a scan of
+    every company's rows to 1,000 index lookups.
+    """
     array_text = "{" + ",".join(ids) + "}"
-    condition: ColumnElement[bool] = column == any_(cast(literal(array_text, Text), ARRAY(Uuid)))
+    id_array = select(cast(literal(array_text, Text), ARRAY(Uuid))).scalar_subquery()
+    condition: ColumnElement[bool] = column == any_(cast(id_array, ARRAY(Uuid)))
     return condition
 
 
@@ -98,12 +103,14 @@ def update_rows(model: type[Base], changes: list[tuple[Row, Row]]) -> None:
     """Replaces each stored row with its successor. Sends only the columns that differ in a pair."""
     if not changes:
         return
-    all_names = model.__table__.columns.keys()
-    column_names = [
-        name
-        for name in all_names
-        if any(row.get(name) != stored_row[name] for stored_row, row in changes)
-    ]
+    column_names = sorted(
+        {
+            name
+            for stored_row, row in changes
+            for name, stored_value in stored_row.items()
+            if row.get(name) != stored_value
+        }
+    )
     sent_names = ["id", *column_names]
     rows = [{name: row.get(name) for name in sent_names} for _, row in changes]
     if execute_with_rows(build_bulk_update(model.__table__, column_names), rows) != len(rows):
