@@ -12,9 +12,14 @@ export interface BulkSelect<Row> {
   all(parameters: Record<string, unknown>): Row[];
 }
 
-/** The JSON functions of older SQLite versions round a real to 15 digits. `quote` is exact. */
+/**
+ * The JSON functions of older SQLite versions round a real to 15 digits. `quote` is exact but slow,
+ * so a whole number goes out as an integer.
+ */
 function toJsonValue(column: SQLiteColumn): SQL | SQLiteColumn {
-  return column.getSQLType() === 'real' ? sql`json(nullif(quote(${column}), 'NULL'))` : column;
+  if (column.getSQLType() !== 'real') return column;
+  const integer = sql`cast(${column} as integer)`;
+  return sql`case when ${column} is ${integer} then ${integer} else json(quote(${column})) end`;
 }
 
 /** Prepares a select whose rows have the keys of `selection`. */

@@ -8,7 +8,7 @@ import {
   isSurveyed,
   type Finding,
   type FindingChange,
-  type PartSummary,
+  type PartOutline,
 } from './findings';
 
 /** A null field keeps each part's own value. */
@@ -24,7 +24,7 @@ export const EMPTY_PATCH: FindingPatch = {
   sampleId: null,
 };
 
-export function applyPatch(part: PartSummary, patch: FindingPatch): Finding {
+export function applyPatch(part: PartOutline, patch: FindingPatch): Finding {
   const judgement = patch.judgement ?? part.judgement;
   const isEvidenceObsolete = isSurveyed(part) && judgement !== part.judgement;
   return {
@@ -44,7 +44,7 @@ export function isEffectiveChange({ part, finding }: FindingChange): boolean {
 }
 
 /** Omits the parts that `patch` would leave as they are. */
-export function planBulkEdit(parts: PartSummary[], patch: FindingPatch): FindingChange[] {
+export function planBulkEdit(parts: PartOutline[], patch: FindingPatch): FindingChange[] {
   return parts
     .map((part) => ({ part, finding: applyPatch(part, patch) }))
     .filter(isEffectiveChange);
@@ -63,8 +63,8 @@ export function isReplacement({ part, finding }: FindingChange): boolean {
  * category `other` covers unrelated materials, so it also requires the same location.
  */
 export function isSafeTarget(
-  part: PartSummary,
-  source: Finding & Pick<PartSummary, 'location'>,
+  part: PartOutline,
+  source: Finding & Pick<PartOutline, 'location'>,
 ): boolean {
   if (part.materialCategory === 'other' && part.location !== source.location) return false;
   const isInspectable = part.inaccessibleReason === null;

@@ -1,7 +1,8 @@
 /** What must be fixed before the government CSV is exported. */
 import type { SurveyFacts } from '@/config/governmentTemplate';
 
-import type { CalendarDate, Part, Sample, WorkType } from './entities';
+import type { CalendarDate, Sample, WorkType } from './entities';
+import type { PartOutline } from './findings';
 import {
   FORM_ITEMS,
   isStartTooEarly,
@@ -23,7 +24,11 @@ export interface Issue {
   enteredCount?: number;
 }
 
-export function getSurveyFacts(workType: WorkType, parts: Part[], samples: Sample[]): SurveyFacts {
+export function getSurveyFacts(
+  workType: WorkType,
+  parts: PartOutline[],
+  samples: Sample[],
+): SurveyFacts {
   return {
     workType,
     hasAnalysis: samples.length > 0 || parts.some(isJudgedByAnalysis),

@@ -12,7 +12,7 @@ import {
   type SampleResult,
 } from './entities';
 import { optionalDate, optionalName } from './fieldSchemas';
-import { isLevelMissing, type FindingChange, type PartSummary } from './findings';
+import { isLevelMissing, type FindingChange, type PartOutline } from './findings';
 import type { SampleGroup } from './samples';
 
 export const JUDGEMENT_BY_RESULT: Record<SampleResult, Judgement> = {
@@ -24,17 +24,17 @@ const levelChoiceSchema = z.object({ materialCategory: z.string(), level: z.lite
 
 export type LevelChoice = z.infer<typeof levelChoiceSchema>;
 
-type PartGroup = SampleGroup<PartSummary>;
+type PartGroup = SampleGroup<PartOutline>;
 
 export function isJudgedByAnalysis({
   judgement,
   evidence,
-}: Pick<PartSummary, 'judgement' | 'evidence'>): boolean {
+}: Pick<PartOutline, 'judgement' | 'evidence'>): boolean {
   return evidence === 'analysis' && (judgement === 'present' || judgement === 'absent');
 }
 
 /** Lists the pending parts and, once the sample has a result, the parts judged by analysis. */
-function listDependentParts({ parts, sample }: PartGroup): PartSummary[] {
+function listDependentParts({ parts, sample }: PartGroup): PartOutline[] {
   return parts.filter(
     (part) => part.judgement === 'pendingAnalysis' || (sample && isJudgedByAnalysis(part)),
   );

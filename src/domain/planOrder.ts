@@ -1,19 +1,19 @@
-import type { Part } from './entities';
+import type { PartOutline } from './findings';
 import { groupByRoom } from './rooms';
 
 export const ORDER_GAP = 2 ** 20;
 
 /** Returns `parts` by floor, then room, then `order`. */
-export function sortByPlanOrder<Item extends Pick<Part, 'order' | 'partNumber' | 'floor' | 'room'>>(
-  parts: readonly Item[],
-): Item[] {
+export function sortByPlanOrder<
+  Item extends Pick<PartOutline, 'order' | 'partNumber' | 'floor' | 'room'>,
+>(parts: readonly Item[]): Item[] {
   const sorted = [...parts].sort(
     (left, right) => left.order - right.order || left.partNumber - right.partNumber,
   );
   return groupByRoom(sorted).flatMap((group) => group.parts);
 }
 
-export function getLastOrder(parts: readonly Part[]): number {
+export function getLastOrder(parts: readonly PartOutline[]): number {
   return parts.reduce((highest, part) => Math.max(highest, part.order), 0);
 }
 
@@ -22,9 +22,9 @@ export function getLastOrder(parts: readonly Part[]): number {
  * change, unless the gap before `anchor` is used up: then the whole plan is spaced out again.
  */
 export function getOrdersAfterMove(
-  parts: readonly Part[],
-  movedParts: readonly Part[],
-  anchor: Part,
+  parts: readonly PartOutline[],
+  movedParts: readonly PartOutline[],
+  anchor: PartOutline,
 ): Map<string, number> {
   const previousOrder = parts.reduce(
     (highest, { order }) => (order < anchor.order ? Math.max(highest, order) : highest),

@@ -1,12 +1,13 @@
 /** Markers, and the order in which the plot screen visits drawings and parts. */
-import type { Drawing, Part, Plot, Point } from './entities';
+import type { Drawing, Plot, Point } from './entities';
+import type { PartOutline } from './findings';
 import { isSameFloor } from './floors';
 import { isInsidePolygon } from './geometry';
 import { findTouchedIndex, type Frame } from './viewport';
 
 export interface Marker {
   plot: Plot;
-  part: Part;
+  part: PartOutline;
 }
 
 export function getPlotPoint({ x, y }: Plot): Point {
@@ -14,7 +15,7 @@ export function getPlotPoint({ x, y }: Plot): Point {
 }
 
 /** Skips a plot whose part has not arrived yet. */
-export function buildMarkers(plots: Plot[], partById: Map<string, Part>): Marker[] {
+export function buildMarkers(plots: Plot[], partById: Map<string, PartOutline>): Marker[] {
   return plots.flatMap((plot) => {
     const part = partById.get(plot.partId);
     return part ? [{ plot, part }] : [];
@@ -35,7 +36,7 @@ export function findTouchedMarker(
  * drawing stays.
  */
 export function chooseDrawing(
-  part: Part,
+  part: PartOutline,
   drawings: Drawing[],
   plots: Plot[],
   openDrawing: Drawing,
@@ -50,7 +51,7 @@ export function chooseDrawing(
 }
 
 /** Moves the parts of `floor` to the front and otherwise keeps the order. */
-export function sortByFloorFirst(parts: Part[], floor: string): Part[] {
+export function sortByFloorFirst(parts: PartOutline[], floor: string): PartOutline[] {
   // Comparing floors normalizes their text, which is too slow to repeat for thousands of parts.
   const distinctFloors = [...new Set(parts.map((part) => part.floor))];
   const spellings = distinctFloors.filter((candidate) => isSameFloor(candidate, floor));
@@ -61,7 +62,10 @@ export function sortByFloorFirst(parts: Part[], floor: string): Part[] {
 }
 
 /** Continues in plan order after `current`, and finishes its floor before starting another. */
-export function findNextUnplottedPart(unplottedParts: Part[], current: Part): Part | undefined {
+export function findNextUnplottedPart(
+  unplottedParts: PartOutline[],
+  current: PartOutline,
+): PartOutline | undefined {
   const others = unplottedParts.filter(({ id }) => id !== current.id);
   const inPlanOrder = [
     ...others.filter(({ order }) => order >= current.order),
@@ -71,7 +75,7 @@ export function findNextUnplottedPart(unplottedParts: Part[], current: Part): Pa
 }
 
 /** Returns the position of the marker of `part`, or else of another part in the same room. */
-export function findFocusPoint(part: Part, markers: Marker[]): Point | undefined {
+export function findFocusPoint(part: PartOutline, markers: Marker[]): Point | undefined {
   const marker =
     markers.find((candidate) => candidate.part.id === part.id) ??
     markers.find(
@@ -82,7 +86,7 @@ export function findFocusPoint(part: Part, markers: Marker[]): Point | undefined
 }
 
 /** Returns the part with the most hazardous level among the markers inside `polygon`. */
-export function findEnclosedPart(polygon: Point[], markers: Marker[]): Part | undefined {
+export function findEnclosedPart(polygon: Point[], markers: Marker[]): PartOutline | undefined {
   return markers
     .filter(({ plot, part }) => part.level !== null && isInsidePolygon(getPlotPoint(plot), polygon))
     .map(({ part }) => part)

@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { getDraft } from '@/repositories/drafts';
 
 import { useAccount } from './useAccount';
+import { useFocusCallback } from './useFocusCallback';
 import { useIsTablet } from './useIsTablet';
 
 /**
@@ -13,15 +14,17 @@ import { useIsTablet } from './useIsTablet';
 export function usePaneHandover(draftKey: string | undefined, openScreen: () => void): void {
   const { database } = useAccount().context;
   const isTablet = useIsTablet();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const hadPane = useRef(isTablet);
 
-  const handOverDraft = useEffectEvent(() => {
-    if (draftKey && getDraft(database, draftKey)) openScreen();
-  });
-  useEffect(() => {
-    if (!isFocused) return;
-    if (hadPane.current && !isTablet) handOverDraft();
+  function handOverDraft(): void {
+    if (!navigation.isFocused()) return;
+    const hasLostPane = hadPane.current && !isTablet;
     hadPane.current = isTablet;
-  }, [isFocused, isTablet]);
+    if (hasLostPane && draftKey && getDraft(database, draftKey)) openScreen();
+  }
+
+  const handleLayoutChange = useEffectEvent(handOverDraft);
+  useEffect(() => handleLayoutChange(), [isTablet]);
+  useFocusCallback(handOverDraft);
 }

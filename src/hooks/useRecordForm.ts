@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { deleteDraft, getDraft, saveDraft } from '@/repositories/drafts';
 import { runTransaction } from '@/repositories/records';
 
 import { useAccount } from './useAccount';
+import { useFocusCallback } from './useFocusCallback';
 import { useLeaveGuard } from './useLeaveGuard';
 
 interface RecordFormOptions<Subject, Values, Output> {
@@ -54,7 +55,6 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
 }: RecordFormOptions<Subject, Values, Output>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { context } = useAccount();
   const { reporter } = useServices();
   const scroller = useFieldScroller();
@@ -108,20 +108,17 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
   );
 
   const announceDraft = useEffectEvent(() => {
-    if (draft && isFocused) toast.info(t('form.draftRestored'));
+    if (draft && navigation.isFocused()) toast.info(t('form.draftRestored'));
   });
   useEffect(() => announceDraft(), []);
 
   // A second form with this `draftKey`, on a screen above, can save, discard or change the draft.
-  const followDraft = useEffectEvent(() => {
+  useFocusCallback(() => {
     const stored = readDraft();
     if (JSON.stringify(stored) === JSON.stringify(ownDraft.current)) return;
     if (stored) resetForm(stored.baseline, stored.values);
     else fillFrom(record);
   });
-  useEffect(() => {
-    if (isFocused) followDraft();
-  }, [isFocused]);
 
   const followRecord = useEffectEvent(() => {
     if (record && !hasChanges() && !isEqualValue(record, baseline.current.record)) fillFrom(record);
@@ -134,7 +131,7 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
     discardChanges: () => fillFrom(record),
   });
 
-  function commit(output: Output): Subject | undefined {
+  function saveOutput(output: Output): Subject | undefined {
     try {
       const [saved] = runTransaction(context, () => {
         deleteDraft(context, draftKey);
@@ -157,7 +154,7 @@ export function useRecordForm<Subject extends object, Values extends FieldValues
     let saved: Subject | undefined;
     await form.handleSubmit(
       (output) => {
-        saved = commit(output);
+        saved = saveOutput(output);
       },
       (errors) => scroller.scrollToFields(Object.keys(errors)),
     )();

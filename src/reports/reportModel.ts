@@ -73,7 +73,7 @@ export interface ReportModel extends ReportScope {
 /** Images by the id of their drawing or photo. The report marks each absent one as a gap. */
 export type ReportImages = ReadonlyMap<string, JpegImage>;
 
-export function isAwaitingAnalysis(part: Part): boolean {
+export function isAwaitingAnalysis(part: Pick<Part, 'judgement' | 'sampleId'>): boolean {
   return part.judgement === 'pendingAnalysis' && part.sampleId !== null;
 }
 

@@ -4,7 +4,7 @@ import { buildFields } from '../../test/factories';
 import { EMPTY_PATCH, planBulkEdit } from '@/domain/bulkEdit';
 
 import { getExistingPart, saveBulkEdit, undoBulkEdit } from './findings';
-import { listPartSummaries } from './partSummaries';
+import { listPartOutlines } from './parts';
 import { createRecord, deleteRecord, updateRecord } from './records';
 
 const EARLIER_FINDING = {
@@ -18,7 +18,7 @@ async function setUpBulkEdit() {
   const context = await createTestContext();
   const judged = createRecord(context, 'part', buildFields('part', EARLIER_FINDING));
   const unsurveyed = createRecord(context, 'part', buildFields('part', { partNumber: 2 }));
-  const changes = planBulkEdit(listPartSummaries(context.database, judged.projectId), {
+  const changes = planBulkEdit(listPartOutlines(context.database, judged.projectId), {
     ...EMPTY_PATCH,
     judgement: 'absent',
   });

@@ -2,10 +2,20 @@ import { randomUUID } from 'node:crypto';
 
 import { createTestContext } from '../../test/createTestContext';
 import { buildFields } from '../../test/factories';
-import { listPartSummaries } from './partSummaries';
+import type { RepositoryContext } from './context';
+import { listPartOutlines } from './parts';
+import { countByPartId, summarizeParts } from './partSummaries';
 import { createRecord } from './records';
 
 const { projectId } = buildFields('part');
+
+function listPartSummaries({ database }: RepositoryContext) {
+  return summarizeParts(
+    listPartOutlines(database, projectId),
+    countByPartId(database, 'photo', projectId),
+    countByPartId(database, 'plot', projectId),
+  );
+}
 
 it('counts the photos and plots of each part', async () => {
   const context = await createTestContext();
@@ -15,7 +25,7 @@ it('counts the photos and plots of each part', async () => {
   createRecord(context, 'photo', buildFields('photo', { partId: first.id }));
   createRecord(context, 'plot', buildFields('plot', { partId: second.id }));
 
-  expect(listPartSummaries(context.database, projectId)).toMatchObject([
+  expect(listPartSummaries(context)).toMatchObject([
     { photoCount: 2, plotCount: 0 },
     { photoCount: 0, plotCount: 1 },
   ]);
@@ -26,12 +36,12 @@ it('returns text that looks like JSON unchanged', async () => {
   const fields = { floor: '1', room: '["倉庫"] \\ "A"', materialName: 'null' };
   createRecord(context, 'part', buildFields('part', fields));
 
-  expect(listPartSummaries(context.database, projectId)).toMatchObject([fields]);
+  expect(listPartSummaries(context)).toMatchObject([fields]);
 });
 
 it('omits the parts of other projects', async () => {
   const context = await createTestContext();
   createRecord(context, 'part', buildFields('part', { projectId: randomUUID() }));
 
-  expect(listPartSummaries(context.database, projectId)).toEqual([]);
+  expect(listPartSummaries(context)).toEqual([]);
 });

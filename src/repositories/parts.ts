@@ -1,11 +1,13 @@
 /** The plan of a project: which parts exist, and in what order. */
 import type { Database } from '@/db/database';
 import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { isWithinPartLimit, toPlannedPart, unifyRoomNames, type PlannedPart } from '@/domain/plan';
 import { getLastOrder, getOrdersAfterMove, ORDER_GAP, sortByPlanOrder } from '@/domain/planOrder';
 import { getRoomKey } from '@/domain/rooms';
 
 import type { RepositoryContext } from './context';
+import { getExistingPart } from './findings';
 import { getNextPartNumber } from './partNumbers';
 import {
   createRecord,
@@ -14,6 +16,7 @@ import {
   runTransaction,
   updateRecord,
 } from './records';
+import { listCachedOutlines } from './replica/partCache';
 
 const NO_FINDING = {
   judgement: 'unsurveyed',
@@ -34,6 +37,11 @@ export function listParts(database: Database, projectId: string): Part[] {
   return sortByPlanOrder(listProjectRecords(database, 'part', projectId));
 }
 
+/** Lists the outlines in plan order. They are cached, so a repeated call reads no unchanged part. */
+export function listPartOutlines(database: Database, projectId: string): PartOutline[] {
+  return sortByPlanOrder(listCachedOutlines(database, projectId));
+}
+
 /** Appends unsurveyed parts to the plan, all or none. */
 export function addParts(
   context: RepositoryContext,
@@ -41,7 +49,7 @@ export function addParts(
   plannedParts: PlannedPart[],
 ): Part[] {
   return runTransaction(context, () => {
-    const existingParts = listProjectRecords(context.database, 'part', projectId);
+    const existingParts = listCachedOutlines(context.database, projectId);
     if (!isWithinPartLimit(existingParts.length, plannedParts.length)) {
       throw new RangeError(`Adding ${plannedParts.length} parts exceeds MAX_PROJECT_PART_COUNT`);
     }
@@ -75,7 +83,7 @@ export function updatePlannedPart(
 ): Part {
   if (getRoomKey(part) === getRoomKey(plannedPart))
     return updateRecord(context, 'part', part, plannedPart);
-  const otherParts = listProjectRecords(context.database, 'part', part.projectId).filter(
+  const otherParts = listCachedOutlines(context.database, part.projectId).filter(
     ({ id }) => id !== part.id,
   );
   const [movedPart] = unifyRoomNames(otherParts, [plannedPart]);
@@ -86,15 +94,15 @@ export function updatePlannedPart(
 /** Moves `movedParts` (one part, a room or a floor) directly before `anchor`. */
 export function movePartsBefore(
   context: RepositoryContext,
-  movedParts: Part[],
-  anchor: Part,
+  movedParts: PartOutline[],
+  anchor: PartOutline,
 ): void {
-  const parts = listProjectRecords(context.database, 'part', anchor.projectId);
-  const orders = getOrdersAfterMove(parts, movedParts, anchor);
+  const { database } = context;
+  const { projectId } = getExistingPart(database, anchor.id);
+  const orders = getOrdersAfterMove(listCachedOutlines(database, projectId), movedParts, anchor);
   runTransaction(context, () => {
-    for (const part of parts) {
-      const order = orders.get(part.id);
-      if (order !== undefined) updateRecord(context, 'part', part, { order });
+    for (const [partId, order] of orders) {
+      updateRecord(context, 'part', getExistingPart(database, partId), { order });
     }
   });
 }

@@ -2,7 +2,8 @@ import { and, count, eq, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { parts, plots } from '@/db/schema';
-import type { Drawing, Part, Plot, Point } from '@/domain/entities';
+import type { Drawing, Plot, Point } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 
 import type { RepositoryContext } from './context';
 import { createRecord } from './records';
@@ -25,15 +26,6 @@ export function listPartPlots(database: Database, partId: string): Plot[] {
     .all();
 }
 
-export function listPlottedPartIds(database: Database, projectId: string): Set<string> {
-  const rows = database
-    .select({ partId: plots.partId })
-    .from(plots)
-    .where(eq(plots.projectId, projectId))
-    .all();
-  return new Set(rows.map(({ partId }) => partId));
-}
-
 export function countUnplottedParts(database: Database, projectId: string): number {
   const row = database
     .select({ partCount: count() })
@@ -47,7 +39,7 @@ export function countUnplottedParts(database: Database, projectId: string): numb
 export function createPlot(
   context: RepositoryContext,
   drawing: Drawing,
-  part: Part,
+  part: PartOutline,
   [x, y]: Point,
 ): Plot {
   return createRecord(context, 'plot', {

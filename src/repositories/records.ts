@@ -7,7 +7,7 @@ import type { EditableFields, EntityName, Project, RecordByEntity } from '@/doma
 import { runTransaction, type RepositoryContext } from './context';
 import { markFilesDiscarded } from './localFiles';
 import { enqueueEdit } from './replica/enqueue';
-import { getRow, listChildKeys, listProjectRows } from './replica/rows';
+import { getRow, listChildKeys, listRows } from './replica/rows';
 
 export { runTransaction } from './context';
 
@@ -27,7 +27,7 @@ export function listProjectRecords<Entity extends ProjectEntityName>(
   entity: Entity,
   projectId: string,
 ): RecordByEntity[Entity][] {
-  const rows: unknown[] = listProjectRows(database, entity, projectId);
+  const rows: unknown[] = listRows(database, entity, 'projectId', projectId);
   return rows as RecordByEntity[Entity][];
 }
 

@@ -1,6 +1,5 @@
 import type { Database } from '@/db/database';
-import type { Part, Project } from '@/domain/entities';
-import { isSurveyed } from '@/domain/findings';
+import type { Project } from '@/domain/entities';
 import type { ProjectRecords, ReportModel } from '@/reports/reportModel';
 
 import type { TableName } from './context';
@@ -8,7 +7,8 @@ import { listCompanies, listUsers } from './directory';
 import { listDrawings } from './drawings';
 import { listLocalFiles } from './localFiles';
 import { listParts } from './parts';
-import { listPlottedPartIds } from './plots';
+import { countUnplottedParts } from './plots';
+import { getProjectProgress } from './projects';
 import { getRecord, listProjectRecords } from './records';
 
 /** The tables that `loadProjectRecords` reads. */
@@ -44,15 +44,11 @@ export interface OpenPartCounts {
   unplottedCount: number;
 }
 
-export function countOpenParts(
-  database: Database,
-  projectId: string,
-  parts: Part[],
-): OpenPartCounts {
-  const plottedIds = listPlottedPartIds(database, projectId);
+export function countOpenParts(database: Database, projectId: string): OpenPartCounts {
+  const { partCount, surveyedCount } = getProjectProgress(database, projectId);
   return {
-    unsurveyedCount: parts.filter((part) => !isSurveyed(part)).length,
-    unplottedCount: parts.filter((part) => !plottedIds.has(part.id)).length,
+    unsurveyedCount: partCount - surveyedCount,
+    unplottedCount: countUnplottedParts(database, projectId),
   };
 }
 

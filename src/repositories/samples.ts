@@ -1,12 +1,12 @@
 import type { Database } from '@/db/database';
 import type { Sample } from '@/domain/entities';
-import type { FindingChange, PartSummary } from '@/domain/findings';
+import type { FindingChange, PartOutline } from '@/domain/findings';
 import { planLabResult, planResultRemoval, type LabResult } from '@/domain/labResults';
 import { getSampleRecordId, groupBySample, type SampleGroup } from '@/domain/samples';
 
 import type { RepositoryContext } from './context';
 import { getExistingPart } from './findings';
-import { listSampledParts, listSampledRows } from './partSummaries';
+import { listPartOutlines } from './parts';
 import {
   createRecord,
   deleteRecord,
@@ -18,20 +18,14 @@ import {
 export function listSampleGroups(
   database: Database,
   projectId: string,
-): SampleGroup<PartSummary>[] {
+): SampleGroup<PartOutline>[] {
   const samples = listProjectRecords(database, 'sample', projectId);
-  return groupBySample(listSampledParts(database, projectId), samples);
-}
-
-/** The same groups as `listSampleGroups`, without counting each part's photos and plots. */
-export function listSampleOptions(database: Database, projectId: string): SampleGroup[] {
-  const samples = listProjectRecords(database, 'sample', projectId);
-  return groupBySample(listSampledRows(database, projectId), samples);
+  return groupBySample(listPartOutlines(database, projectId), samples);
 }
 
 interface LabResultTarget {
   projectId: string;
-  group: SampleGroup<PartSummary>;
+  group: SampleGroup<PartOutline>;
   /** The stored result that the form was filled from, if there was one. */
   openedSample: Sample | undefined;
 }
@@ -52,7 +46,7 @@ export function saveLabResult(
 }
 
 /** Deletes the result and returns its parts to pending analysis, in one transaction. */
-export function removeLabResult(context: RepositoryContext, group: SampleGroup<PartSummary>): void {
+export function removeLabResult(context: RepositoryContext, group: SampleGroup<PartOutline>): void {
   const { sample, sampleId } = group;
   if (!sample) throw new Error(`Sample ${sampleId} has no result`);
   runTransaction(context, () => {

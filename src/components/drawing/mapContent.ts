@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import type { Drawing, Part, Plot, Shape } from '@/domain/entities';
+import type { Drawing, Plot, Shape } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { buildMarkers } from '@/domain/plotting';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { RepositoryContext } from '@/repositories/context';
@@ -11,11 +12,11 @@ import { listDrawingShapes } from '@/repositories/shapes';
 import type { MapContent } from './MapLayers';
 import { applyPartLevel } from './shapePaint';
 
-export function indexParts(parts: Part[]): Map<string, Part> {
+export function indexParts(parts: PartOutline[]): Map<string, PartOutline> {
   return new Map(parts.map((part) => [part.id, part]));
 }
 
-function buildMapContent(parts: Part[], plots: Plot[], shapes: Shape[]): MapContent {
+function buildMapContent(parts: PartOutline[], plots: Plot[], shapes: Shape[]): MapContent {
   const partById = indexParts(parts);
   return {
     markers: buildMarkers(plots, partById),

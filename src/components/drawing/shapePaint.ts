@@ -1,4 +1,5 @@
-import type { Level, Part } from '@/domain/entities';
+import type { Level } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { getImpactLevel, type MapShape } from '@/domain/shapes';
 import { LEVEL_APPEARANCE } from '@/theme/appearance';
 
@@ -10,7 +11,7 @@ export function getLevelPaint(level: Level): ShapePaint & { level: Level } {
 }
 
 /** Gives an impact area the level and colour of its part. Other shapes are returned unchanged. */
-export function applyPartLevel(shape: MapShape, partById: Map<string, Part>): MapShape {
+export function applyPartLevel(shape: MapShape, partById: Map<string, PartOutline>): MapShape {
   if (shape.kind !== 'impact') return shape;
   const level = getImpactLevel(shape, shape.partId ? partById.get(shape.partId) : undefined);
   return level === null ? shape : { ...shape, ...getLevelPaint(level) };

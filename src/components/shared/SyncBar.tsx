@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -13,7 +14,7 @@ import { Touchable } from './Touchable';
 const HIT_SLOP = { top: spacing.sm, bottom: spacing.sm };
 
 /** Shows the connection and what is waiting. Its left part opens the details. */
-export function SyncBar({ style }: { style?: StyleProp<ViewStyle> }) {
+export const SyncBar = memo(function SyncBar({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync } = useAccount();
@@ -73,7 +74,7 @@ export function SyncBar({ style }: { style?: StyleProp<ViewStyle> }) {
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

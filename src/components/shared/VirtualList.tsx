@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 /** By default FlashList follows a row that moves, so a search or a filter would scroll the list. */
@@ -20,13 +20,29 @@ function ListCell({ onLayout, ...props }: ViewProps) {
   return <View {...props} onLayout={(event) => currentOnLayout.current?.(event)} />;
 }
 
+interface VirtualListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** The list scrolls to its start whenever this changes. Pass the search text and the filter. */
+  scrollResetKey?: string;
+}
+
 /**
  * The app's FlashList. Do not derive `data` from a deferred value: FlashList updates its layouts
  * during render, and throws for a layout event that arrives before a deferred render commits.
  */
-export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
+export function VirtualList<Item>({ ref, scrollResetKey, ...props }: VirtualListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const appliedResetKey = useRef(scrollResetKey);
+  useImperativeHandle(ref, () => listRef.current!);
+  useEffect(() => {
+    if (appliedResetKey.current === scrollResetKey) return;
+    appliedResetKey.current = scrollResetKey;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"

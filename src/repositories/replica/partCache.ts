@@ -1,59 +1,61 @@
 /**
- * Keeps the parts of the project that was read last. Each tab of a project lists them all after
- * every save, so only the written rows are read again. Whatever writes to `parts` must report here.
+ * Keeps the part outlines of the project that was read last. Each tab of a project lists them all
+ * after every save, so only the written rows are read again. Whatever writes to `parts` must report
+ * here.
  */
+import { and, eq, sql } from 'drizzle-orm';
+
+import { prepareBulkSelect } from '@/db/bulkSelect';
 import type { Database } from '@/db/database';
+import { parts } from '@/db/schema';
+import { cacheStatements } from '@/db/statements';
+import { OUTLINE_FIELDS, type PartOutline } from '@/domain/findings';
 
 /** Above this count, one read of the project is faster than a read of each row. */
 const MAX_STALE_COUNT = 200;
 
-/** Selects the parts of `projectId`, or only the part `partId` if it is one of them. */
-export type PartReader<Row extends { id: string }> = (
-  database: Database,
-  projectId: string,
-  partId?: string,
-) => Row[];
-
 interface CachedProject {
   projectId: string;
-  rowsById: Map<string, unknown>;
+  outlinesById: Map<string, PartOutline>;
   staleIds: Set<string>;
 }
 
-/** Each reader selects its own columns, and so has its own entry. */
-const caches = new WeakMap<Database, Map<object, CachedProject>>();
+const cachedProjects = new WeakMap<Database, CachedProject>();
+
+const getStatements = cacheStatements((database) => {
+  const isInProject = eq(parts.projectId, sql.placeholder('projectId'));
+  const hasId = eq(parts.id, sql.placeholder('partId'));
+  const columns = Object.fromEntries(OUTLINE_FIELDS.map((field) => [field, parts[field]]));
+  return {
+    selectAll: prepareBulkSelect<PartOutline>(database, parts, columns, isInProject),
+    selectOne: prepareBulkSelect<PartOutline>(database, parts, columns, and(hasId, isInProject)),
+  };
+});
 
 export function clearPartCache(database: Database): void {
-  caches.delete(database);
+  cachedProjects.delete(database);
 }
 
 export function markPartStale(database: Database, partId: string): void {
-  caches.get(database)?.forEach(({ staleIds }, reader, cache) => {
-    staleIds.add(partId);
-    if (staleIds.size > MAX_STALE_COUNT) cache.delete(reader);
-  });
+  const staleIds = cachedProjects.get(database)?.staleIds.add(partId);
+  if (staleIds && staleIds.size > MAX_STALE_COUNT) clearPartCache(database);
 }
 
-/** The array is the caller's, but its rows are shared and must not be changed. */
-export function listCachedParts<Row extends { id: string }>(
-  database: Database,
-  projectId: string,
-  readParts: PartReader<Row>,
-): Row[] {
-  const cache = caches.get(database) ?? new Map<object, CachedProject>();
-  caches.set(database, cache);
-  const cached = cache.get(readParts);
+/** The order is unspecified. The outlines are shared and must not be changed. */
+export function listCachedOutlines(database: Database, projectId: string): PartOutline[] {
+  const { selectAll, selectOne } = getStatements(database);
+  const cached = cachedProjects.get(database);
   if (cached?.projectId !== projectId) {
-    const rows = readParts(database, projectId);
-    const rowsById = new Map(rows.map((row) => [row.id, row]));
-    cache.set(readParts, { projectId, rowsById, staleIds: new Set() });
-    return rows;
+    const outlines = selectAll.all({ projectId });
+    const outlinesById = new Map(outlines.map((outline) => [outline.id, outline]));
+    cachedProjects.set(database, { projectId, outlinesById, staleIds: new Set() });
+    return outlines;
   }
   for (const partId of cached.staleIds) {
-    const [row] = readParts(database, projectId, partId);
-    if (row) cached.rowsById.set(partId, row);
-    else cached.rowsById.delete(partId);
+    const [outline] = selectOne.all({ projectId, partId });
+    if (outline) cached.outlinesById.set(partId, outline);
+    else cached.outlinesById.delete(partId);
   }
   cached.staleIds.clear();
-  return [...cached.rowsById.values()] as Row[];
+  return [...cached.outlinesById.values()];
 }

@@ -10,7 +10,7 @@ import type { EntityName } from '@/domain/entities';
 
 import type { RepositoryContext } from '../context';
 import { retirePartNumber } from '../partNumbers';
-import { listCachedParts, markPartStale } from './partCache';
+import { markPartStale } from './partCache';
 
 function prepareEntityStatements(database: Database, entity: EntityName) {
   const { table } = getDefinition(entity);
@@ -30,6 +30,12 @@ function prepareEntityStatements(database: Database, entity: EntityName) {
       return select;
     },
     upsert: prepareUpsert(database, table, [idColumn]),
+    updateVersion: database
+      .update(table)
+      .set({ version: sql`${sql.placeholder('version')}` })
+      .where(eq(idColumn, sql.placeholder('id')))
+      .returning({ id: idColumn })
+      .prepare(),
     delete: database
       .delete(table)
       .where(eq(idColumn, sql.placeholder('id')))
@@ -52,20 +58,6 @@ export function listRows(
   value: string,
 ): SyncedRecord[] {
   return getStatements(database, entity).getSelect(field).all({ value });
-}
-
-function readParts(database: Database, projectId: string, partId?: string): SyncedRecord[] {
-  if (!partId) return listRows(database, 'part', 'projectId', projectId);
-  return listRows(database, 'part', 'id', partId).filter((part) => part.projectId === projectId);
-}
-
-export function listProjectRows(
-  database: Database,
-  entity: EntityName,
-  projectId: string,
-): SyncedRecord[] {
-  if (entity === 'part') return listCachedParts(database, projectId, readParts);
-  return listRows(database, entity, 'projectId', projectId);
 }
 
 export function getRow(database: Database, key: RecordKey): SyncedRecord | undefined {
@@ -99,6 +91,18 @@ export function writeRow(
 ): void {
   getStatements(context.database, entity).upsert.run(record);
   markRowChanged(context, entity, record.id);
+}
+
+/** Returns false when the record has no row. */
+export function writeRowVersion(
+  context: RepositoryContext,
+  { entity, entityId }: RecordKey,
+  version: number,
+): boolean {
+  const { updateVersion } = getStatements(context.database, entity);
+  const hasRow = updateVersion.all({ id: entityId, version }).length > 0;
+  if (hasRow) markRowChanged(context, entity, entityId);
+  return hasRow;
 }
 
 export function deleteRow(context: RepositoryContext, { entity, entityId }: RecordKey): void {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { SearchField } from '@/components/shared/SearchField';
+import { VirtualList } from '@/components/shared/VirtualList';
 import { createSearchMatcher } from '@/domain/text';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import type { ScreenProps } from '@/navigation/stack';
@@ -49,11 +49,10 @@ export function ClientListScreen({ navigation }: ScreenProps<'ClientList'>) {
     <Screen title={t('clients.title')} subtitle={t('clients.count', { count: clients.length })}>
       <View style={layout.column}>
         <SearchField placeholder={t('clients.search')} value={query} onChange={setQuery} />
-        <FlashList
+        <VirtualList
           data={shownClients}
+          scrollResetKey={query}
           keyExtractor={(client) => client.id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom }}
           ListEmptyComponent={<NoResults onClear={() => setQuery('')} />}
           renderItem={({ item, index }) => (

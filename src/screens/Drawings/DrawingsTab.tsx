@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,6 +10,7 @@ import { IconButton } from '@/components/shared/IconButton';
 import { Notice } from '@/components/shared/Notice';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { SectionHeader } from '@/components/shared/SectionHeader';
+import { VirtualList } from '@/components/shared/VirtualList';
 import type { Drawing } from '@/domain/entities';
 import { isProjectReadOnly } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
@@ -111,13 +111,12 @@ export function DrawingsTab({ project }: ProjectTabProps) {
       {drawings.length === 0 ? (
         emptyState
       ) : (
-        <FlashList
+        <VirtualList
           key={columnCount}
           data={drawings}
           extraData={missingDrawings}
           numColumns={columnCount}
           keyExtractor={(drawing) => drawing.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={header}
           contentContainerStyle={styles.list}
           renderItem={({ item }) => (

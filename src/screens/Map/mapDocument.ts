@@ -1,7 +1,8 @@
 /** The HTML of a location map that is shared as a PDF. */
 import type { TFunction } from 'i18next';
 
-import { LEVELS, type Judgement, type Part } from '@/domain/entities';
+import { LEVELS, type Judgement } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { formatPartRoom, formatPartTitle } from '@/i18n/partLabels';
 import {
   JUDGEMENT_APPEARANCE,
@@ -25,7 +26,7 @@ export interface MapDocument {
   date: string;
   /** A data URI, because the iOS printer does not load `file://` images. */
   imageUri: string;
-  parts: Part[];
+  parts: PartOutline[];
   /** The project's parts that have no marker on any drawing. */
   unplottedCount: number;
 }
@@ -73,7 +74,7 @@ function renderKey(t: TFunction): string {
   return `<div class="key"><b>${t('map.legend.title')}</b>${[...judgements, ...levels].join('')}</div>`;
 }
 
-function renderPart(t: TFunction, part: Part): string {
+function renderPart(t: TFunction, part: PartOutline): string {
   const level = part.level === null ? [] : [t('level.long', { level: part.level })];
   const details = [formatPartRoom(part), t(`judgement.${part.judgement}`), ...level].join(' · ');
   return `<div class="part"><b>${renderSymbol(part.judgement)} ${part.partNumber}</b>

@@ -8,11 +8,12 @@ import { Button } from '@/components/shared/Button';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { isProjectReadOnly } from '@/domain/permissions';
+import { useAccount } from '@/hooks/useAccount';
 import { useIsTablet } from '@/hooks/useIsTablet';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { usePaneHandover } from '@/hooks/usePaneHandover';
+import { usePartOutlines } from '@/hooks/usePartOutlines';
 import type { ProjectTabProps } from '@/navigation/ProjectTabs';
-import { listParts } from '@/repositories/parts';
+import { getExistingPart } from '@/repositories/findings';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
 
@@ -21,17 +22,18 @@ import { PartForm, type PartFormHandle } from './components/PartForm';
 import { PlanList } from './components/PlanList';
 import { PlanToolbar } from './components/PlanToolbar';
 import { getPlannedPartDraftKey, type PartTarget } from './partTarget';
-import type { GroupRow } from './planRows';
+import type { GroupRow, PartGroup } from './planRows';
 
 export function PlanTab({ project }: ProjectTabProps) {
   const projectId = project.id;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { database } = useAccount().context;
   const isTablet = useIsTablet();
   const { bottom } = useSafeAreaInsets();
-  const parts = useLiveQuery(['part'], (database) => listParts(database, projectId), [projectId]);
+  const parts = usePartOutlines(projectId);
   const [isReordering, setIsReordering] = useState(false);
-  const [menuRow, setMenuRow] = useState<GroupRow | null>(null);
+  const [menuGroup, setMenuGroup] = useState<PartGroup | null>(null);
   const [paneTarget, setPaneTarget] = useState<PartTarget>({});
   const pane = useRef<PartFormHandle>(null);
   const isReadOnly = isProjectReadOnly(project);
@@ -44,6 +46,11 @@ export function PlanTab({ project }: ProjectTabProps) {
     if (!pane.current) return openEditor(target);
     const isOpen = target.partId !== undefined && target.partId === paneTarget.partId;
     if (!isOpen && (await pane.current.confirmDiscard())) setPaneTarget(target);
+  }
+
+  function openGroupMenu({ kind, floor, name, parts: outlines }: GroupRow): void {
+    const groupParts = outlines.map(({ id }) => getExistingPart(database, id));
+    setMenuGroup({ kind, floor, name, parts: groupParts });
   }
 
   const addRooms = (floor?: string) => navigation.navigate('AddRooms', { projectId, floor });
@@ -88,7 +95,7 @@ export function PlanTab({ project }: ProjectTabProps) {
           mode={isReadOnly ? 'view' : isReordering ? 'reorder' : 'edit'}
           selectedPartId={hasPane ? paneTarget.partId : undefined}
           onPartPress={(part) => openPart({ partId: part.id })}
-          onGroupMenu={setMenuRow}
+          onGroupMenu={openGroupMenu}
         />
         {!isReadOnly && (
           <View style={styles.actions}>
@@ -118,14 +125,14 @@ export function PlanTab({ project }: ProjectTabProps) {
           />
         </View>
       )}
-      {menuRow && !isReadOnly && (
+      {menuGroup && !isReadOnly && (
         <GroupMenu
           projectId={projectId}
-          row={menuRow}
+          group={menuGroup}
           planParts={parts}
           onAddPart={openPart}
           onAddRooms={addRooms}
-          onClose={() => setMenuRow(null)}
+          onClose={() => setMenuGroup(null)}
         />
       )}
     </View>

@@ -1,9 +1,13 @@
-import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { listFloors } from '@/domain/rooms';
 import { normalizeText } from '@/domain/text';
 
 /** Lists the plan's floors, or the rooms of `floor`. */
-export function listGroupNames(parts: Part[], kind: 'floor' | 'room', floor: string): string[] {
+export function listGroupNames(
+  parts: PartOutline[],
+  kind: 'floor' | 'room',
+  floor: string,
+): string[] {
   if (kind === 'floor') return listFloors(parts);
   const floorKey = normalizeText(floor);
   const floorParts = parts.filter((part) => normalizeText(part.floor) === floorKey);

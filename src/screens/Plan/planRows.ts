@@ -1,21 +1,24 @@
 import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { groupBy } from '@/domain/groupBy';
 import { groupByRoom } from '@/domain/rooms';
 
 interface RowPosition {
   key: string;
   /** The parts that the row stands for. */
-  parts: Part[];
+  parts: PartOutline[];
   /** The parts of the neighbouring rows of the same kind, within the same floor or room. */
-  previousParts?: Part[];
-  nextParts?: Part[];
+  previousParts?: PartOutline[];
+  nextParts?: PartOutline[];
 }
 
 export type GroupRow = RowPosition & { kind: 'floor' | 'room'; floor: string; name: string };
-export type PartRow = RowPosition & { kind: 'part'; part: Part };
+/** A floor or a room, with its whole records as they were when its menu opened. */
+export type PartGroup = Pick<GroupRow, 'kind' | 'floor' | 'name'> & { parts: Part[] };
+export type PartRow = RowPosition & { kind: 'part'; part: PartOutline };
 export type PlanRow = GroupRow | PartRow;
 
-function getPosition(siblings: Part[][], index: number): Omit<RowPosition, 'key'> {
+function getPosition(siblings: PartOutline[][], index: number): Omit<RowPosition, 'key'> {
   return {
     parts: siblings[index] ?? [],
     previousParts: siblings[index - 1],
@@ -23,7 +26,7 @@ function getPosition(siblings: Part[][], index: number): Omit<RowPosition, 'key'
   };
 }
 
-function buildPartRows(parts: Part[]): PartRow[] {
+function buildPartRows(parts: PartOutline[]): PartRow[] {
   const siblings = parts.map((part) => [part]);
   return parts.map((part, index) => ({
     kind: 'part',
@@ -33,7 +36,7 @@ function buildPartRows(parts: Part[]): PartRow[] {
   }));
 }
 
-function buildRoomRows(floorParts: Part[]): PlanRow[] {
+function buildRoomRows(floorParts: PartOutline[]): PlanRow[] {
   const rooms = groupByRoom(floorParts);
   const siblings = rooms.map((room) => room.parts);
   return rooms.flatMap(({ key, floor, room, parts }, index): PlanRow[] => [
@@ -43,7 +46,7 @@ function buildRoomRows(floorParts: Part[]): PlanRow[] {
 }
 
 /** Flattens the plan into floor, room and part rows for a virtualized list. */
-export function buildPlanRows(parts: Part[]): PlanRow[] {
+export function buildPlanRows(parts: PartOutline[]): PlanRow[] {
   const floors = groupBy(parts, (part) => part.floor);
   const siblings = [...floors.values()];
   return [...floors].flatMap(([floor, floorParts], index): PlanRow[] => [

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,6 +8,7 @@ import { FloatingButton, useFloatingButtonClearance } from '@/components/shared/
 import { Screen } from '@/components/shared/Screen';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { SearchField } from '@/components/shared/SearchField';
+import { VirtualList } from '@/components/shared/VirtualList';
 import { PROJECT_STATUSES, type ProjectStatus } from '@/domain/entities';
 import { isCompanyMember } from '@/domain/permissions';
 import { ACTIVE_PROJECT_STATUSES } from '@/domain/project';
@@ -93,13 +93,12 @@ export function ProjectListScreen({ navigation }: ScreenProps<'ProjectList'>) {
           )}
         </ScrollColumn>
       ) : (
-        <FlashList
+        <VirtualList
           data={shownProjects}
+          scrollResetKey={`${filter}:${query}`}
           numColumns={isTablet ? Math.floor(width / MIN_CARD_WIDTH) : 1}
           keyExtractor={(project) => project.id}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ ...styles.list, paddingBottom }}
           renderItem={({ item }) => (
             <View style={styles.cell}>
@@ -107,7 +106,6 @@ export function ProjectListScreen({ navigation }: ScreenProps<'ProjectList'>) {
                 project={item}
                 pendingCount={pendingCounts.get(item.id) ?? 0}
                 conflictCount={conflictCounts.get(item.id) ?? 0}
-                onPress={() => navigation.navigate('ProjectDetail', { projectId: item.id })}
               />
             </View>
           )}

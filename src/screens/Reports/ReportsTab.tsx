@@ -5,8 +5,8 @@ import { isCompanyMember } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { usePartOutlines } from '@/hooks/usePartOutlines';
 import type { ProjectTabProps } from '@/navigation/ProjectTabs';
-import { listParts } from '@/repositories/parts';
 import { countOpenParts } from '@/repositories/reportData';
 import { spacing } from '@/theme/theme';
 
@@ -26,11 +26,12 @@ export function ReportsTab({ project }: ProjectTabProps) {
 
 function MemberReports({ project }: ProjectTabProps) {
   const isTablet = useIsTablet();
-  const parts = useLiveQuery(['part'], (database) => listParts(database, project.id), [project.id]);
-  const counts = useLiveQuery(['plot'], (database) => countOpenParts(database, project.id, parts), [
-    project.id,
-    parts,
-  ]);
+  const parts = usePartOutlines(project.id);
+  const counts = useLiveQuery(
+    ['part', 'plot'],
+    (database) => countOpenParts(database, project.id),
+    [project.id],
+  );
   return (
     <ScrollColumn contentStyle={isTablet && styles.fullWidth}>
       <OpenPartsNotice projectId={project.id} counts={counts} />

@@ -10,7 +10,7 @@ import { Screen } from '@/components/shared/Screen';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { UnavailableScreen } from '@/components/shared/UnavailableScreen';
 import type { Project } from '@/domain/entities';
-import type { PartSummary } from '@/domain/findings';
+import type { PartOutline } from '@/domain/findings';
 import {
   createLabResultSchema,
   getLabResultValues,
@@ -55,7 +55,7 @@ function LabResultEditor({
   group,
 }: {
   project: Project;
-  group: SampleGroup<PartSummary>;
+  group: SampleGroup<PartOutline>;
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

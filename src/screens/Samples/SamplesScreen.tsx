@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -11,14 +10,15 @@ import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/Screen';
 import { SearchField } from '@/components/shared/SearchField';
 import { UnavailableScreen } from '@/components/shared/UnavailableScreen';
-import type { PartSummary } from '@/domain/findings';
+import { VirtualList } from '@/components/shared/VirtualList';
+import type { PartOutline } from '@/domain/findings';
 import { countOutdatedParts } from '@/domain/labResults';
 import { listMaterials, type SampleGroup } from '@/domain/samples';
 import { createSearchMatcher } from '@/domain/text';
+import { usePartOutlines } from '@/hooks/usePartOutlines';
 import { useRecord } from '@/hooks/useRecord';
 import { formatMaterial, formatPartRoom } from '@/i18n/partLabels';
 import type { ScreenProps } from '@/navigation/stack';
-import { usePartSummaries } from '@/screens/Survey/hooks/usePartSummaries';
 import { useSampleGroups } from '@/screens/Survey/hooks/useSampleGroups';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
@@ -30,7 +30,7 @@ const SAMPLE_FILTERS = {
   waiting: (group) => !group.sample || countOutdatedParts(group) > 0,
   detected: (group) => group.sample?.result === 'detected',
   notDetected: (group) => group.sample?.result === 'notDetected',
-} satisfies Record<string, (group: SampleGroup<PartSummary>) => boolean>;
+} satisfies Record<string, (group: SampleGroup<PartOutline>) => boolean>;
 
 type SampleFilter = keyof typeof SAMPLE_FILTERS;
 
@@ -39,7 +39,7 @@ export function SamplesScreen({ route, navigation }: ScreenProps<'Samples'>) {
   const { projectId } = route.params;
   const project = useRecord('project', projectId);
   const groups = useSampleGroups(projectId);
-  const unlinkedCount = usePartSummaries(projectId).filter(
+  const unlinkedCount = usePartOutlines(projectId).filter(
     (part) => part.judgement === 'pendingAnalysis' && part.sampleId === null,
   ).length;
 
@@ -76,7 +76,7 @@ export function SamplesScreen({ route, navigation }: ScreenProps<'Samples'>) {
 }
 
 interface SampleListProps {
-  groups: SampleGroup<PartSummary>[];
+  groups: SampleGroup<PartOutline>[];
   onOpen(sampleId: string): void;
 }
 
@@ -102,7 +102,7 @@ function SampleList({ groups, onOpen }: SampleListProps) {
     }),
   }));
 
-  function clear(): void {
+  function clearFilters(): void {
     setQuery('');
     setFilter('all');
   }
@@ -116,19 +116,18 @@ function SampleList({ groups, onOpen }: SampleListProps) {
         value={filter}
         onChange={setFilter}
       />
-      <FlashList
+      <VirtualList
         key={filter}
         data={visibleGroups}
+        scrollResetKey={query}
         keyExtractor={(group) => group.sampleId}
         renderItem={({ item, index }) => (
           <CardSegment isFirst={index === 0} isLast={index === visibleGroups.length - 1}>
             <SampleRow group={item} onPress={() => onOpen(item.sampleId)} />
           </CardSegment>
         )}
-        ListEmptyComponent={<NoResults onClear={clear} />}
-        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={<NoResults onClear={clearFilters} />}
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottom + spacing.lg }}
       />
     </>

@@ -78,6 +78,7 @@ export function SearchPickerSheet({
       )}
       <VirtualList
         data={options.filter((option) => matches([option.label, option.description ?? null]))}
+        scrollResetKey={query}
         keyExtractor={(option) => option.value}
         renderItem={({ item }) => (
           <ListRow

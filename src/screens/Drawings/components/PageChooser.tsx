@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
 import { ProgressSheet } from '@/components/shared/overlay/ProgressSheet';
 import { SectionHeader } from '@/components/shared/SectionHeader';
+import { VirtualList } from '@/components/shared/VirtualList';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
@@ -99,7 +99,7 @@ export function PageChooser({ projectId, staged }: { projectId: string; staged: 
             message={t('drawings.import.pageFailed')}
           />
         )}
-        <FlashList
+        <VirtualList
           data={pages}
           extraData={drawingImport}
           keyExtractor={(page) => page.key}

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { JudgementBadge } from '@/components/shared/Badge';
 import { Card, Divider } from '@/components/shared/Card';
 import { Text } from '@/components/shared/Text';
-import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { listCategoryResults } from '@/domain/results';
 import { colors, sizes, spacing } from '@/theme/theme';
 
 /** One result per material category, as the portal's own form asks for them. */
-export function CategoryResults({ parts }: { parts: Part[] }) {
+export function CategoryResults({ parts }: { parts: PartOutline[] }) {
   const { t } = useTranslation();
   return (
     <Card isList>

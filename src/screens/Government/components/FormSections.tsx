@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/shared/Card';
@@ -7,6 +8,7 @@ import { SegmentedField } from '@/components/shared/form/SegmentedField';
 import { Text } from '@/components/shared/Text';
 import { WORK_TYPES } from '@/domain/entities';
 import { FORM_ITEMS, FORM_SECTIONS, type FormItem } from '@/domain/governmentForm';
+import type { Issue } from '@/domain/governmentIssues';
 import type { Language } from '@/i18n/i18n';
 import { useLanguage } from '@/i18n/LanguageProvider';
 
@@ -20,10 +22,35 @@ function isWorkDate({ name }: FormItem): boolean {
   return name === 'workStart' || name === 'workEnd';
 }
 
+function formatError(
+  t: TFunction,
+  { code, digitCount = 0, enteredCount: count = 0 }: Issue,
+): string {
+  if (code !== 'digitCount') return t(`government.error.${code}`, { digitCount });
+  return count < digitCount
+    ? t('government.error.tooFewDigits', { count, digitCount })
+    : t('government.error.tooManyDigits', { count, digitCount });
+}
+
 export function FormSections({ form }: { form: GovernmentForm }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const renderItem = (item: FormItem) => <ItemField key={item.name} form={form} item={item} />;
+
+  function renderItem(item: FormItem) {
+    const issue = form.fieldIssues.find(({ name }) => name === item.name);
+    return (
+      <ItemField
+        key={item.name}
+        control={form.control}
+        item={item}
+        issueMessage={issue && formatError(t, issue)}
+        isOptional={!item.isRequired(form.facts)}
+        isReadOnly={form.isReadOnly}
+        initialDate={item.name === 'workEnd' ? form.values.workStart || undefined : undefined}
+      />
+    );
+  }
+
   return FORM_SECTIONS.map((section) => (
     <Card key={section}>
       <Text variant="heading" role="heading">

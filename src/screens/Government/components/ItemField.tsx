@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
@@ -8,7 +8,6 @@ import { TextField } from '@/components/shared/form/TextField';
 import { Notice } from '@/components/shared/Notice';
 import type { ItemFormat } from '@/config/governmentTemplate';
 import type { FormItem } from '@/domain/governmentForm';
-import type { Issue } from '@/domain/governmentIssues';
 import { hasWrongCheckDigit } from '@/domain/governmentNumbers';
 
 import type { GovernmentForm } from '../hooks/useGovernmentForm';
@@ -20,34 +19,40 @@ const INPUT_PROPS: Partial<Record<ItemFormat, Pick<TextInputProps, 'inputMode' |
   phone: { inputMode: 'tel' },
 };
 
-function formatError(
-  t: TFunction,
-  { code, digitCount = 0, enteredCount: count = 0 }: Issue,
-): string {
-  if (code !== 'digitCount') return t(`government.error.${code}`, { digitCount });
-  return count < digitCount
-    ? t('government.error.tooFewDigits', { count, digitCount })
-    : t('government.error.tooManyDigits', { count, digitCount });
+interface ItemFieldProps {
+  control: GovernmentForm['control'];
+  item: FormItem;
+  issueMessage: string | undefined;
+  isOptional: boolean;
+  isReadOnly: boolean;
+  /** Where the picker of an empty date field opens. */
+  initialDate: string | undefined;
 }
 
-export function ItemField({ form, item }: { form: GovernmentForm; item: FormItem }) {
+/** Memoized, because each keystroke renders the whole form to list its issues. */
+export const ItemField = memo(function ItemField({
+  control,
+  item,
+  issueMessage,
+  isOptional,
+  isReadOnly,
+  initialDate,
+}: ItemFieldProps) {
   const { t } = useTranslation();
   const { name, format, digitCount } = item;
-  const issue = form.fieldIssues.find((candidate) => candidate.name === name);
   return (
     <FormField
-      control={form.control}
+      control={control}
       name={name}
       render={({ value, onChange, error }) => {
         const props = {
           name,
           label: t(`government.field.${name}`),
-          error: error ?? (issue && formatError(t, issue)),
-          isOptional: !item.isRequired(form.facts),
-          disabled: form.isReadOnly,
+          error: error ?? issueMessage,
+          isOptional,
+          disabled: isReadOnly,
         };
         if (format === 'date') {
-          const initialDate = name === 'workEnd' ? form.values.workStart || undefined : undefined;
           return (
             <DateField
               {...props}
@@ -75,4 +80,4 @@ export function ItemField({ form, item }: { form: GovernmentForm; item: FormItem
       }}
     />
   );
-}
+});

@@ -27,7 +27,7 @@ import { writeExportFile } from '@/reports/files/exportFile';
 import { buildGovernmentCsv } from '@/reports/governmentCsv';
 import { saveGovReport } from '@/repositories/govReports';
 import { formatProjectKey } from '@/repositories/localValues';
-import { listParts } from '@/repositories/parts';
+import { listPartOutlines, listParts } from '@/repositories/parts';
 import { getRecord, listProjectRecords } from '@/repositories/records';
 
 /** The form of `project`, its issues, and its Save and Export actions. */
@@ -45,7 +45,7 @@ export function useGovernmentForm(project: Project) {
       record: getRecord(database, 'govReport', project.id),
       client: getRecord(database, 'client', project.clientId),
       samples: listProjectRecords(database, 'sample', project.id),
-      parts: listParts(database, project.id),
+      parts: listPartOutlines(database, project.id),
     }),
     [project.id, project.clientId],
   );
@@ -98,7 +98,7 @@ export function useGovernmentForm(project: Project) {
     const bytes = buildGovernmentCsv(
       project,
       toGovReportFields(project.id, schema.parse(values)),
-      parts,
+      listParts(context.database, project.id),
     );
     await sharing.shareFile(await writeExportFile(files, getCsvFileName(project), bytes), CSV_MIME);
   });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +7,8 @@ import { Button } from '@/components/shared/Button';
 import { NoResults } from '@/components/shared/EmptyState';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { SearchField } from '@/components/shared/SearchField';
-import type { Part } from '@/domain/entities';
+import { VirtualList } from '@/components/shared/VirtualList';
+import type { PartOutline } from '@/domain/findings';
 import { sortByFloorFirst } from '@/domain/plotting';
 import { createSearchMatcher } from '@/domain/text';
 import { formatPartRoom, formatPartTitle } from '@/i18n/partLabels';
@@ -28,7 +28,7 @@ export function PartLinkSheet({ editor, onClose }: { editor: MapEditor; onClose(
     )
     .sort((first, second) => Number(first.level === null) - Number(second.level === null));
 
-  function linkPart(part: Part | undefined): void {
+  function linkPart(part: PartOutline | undefined): void {
     editor.linkPart(part);
     onClose();
   }
@@ -56,11 +56,10 @@ export function PartLinkSheet({ editor, onClose }: { editor: MapEditor; onClose(
         onChange={setQuery}
         style={styles.search}
       />
-      <FlashList
+      <VirtualList
         data={sortByFloorFirst(matches, editor.drawing.floor)}
+        scrollResetKey={query}
         keyExtractor={(part) => part.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <PartOption
             part={item}

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/shared/Touchable';
-import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { formatPartRoom, formatPartTitle } from '@/i18n/partLabels';
 import { colors, radius, sizes, spacing } from '@/theme/theme';
 
 import { PartSummary } from './PartSummary';
 
 interface PartOptionProps {
-  part: Part;
+  part: PartOutline;
   isSelected: boolean;
   color?: string;
   trailing?: ReactNode;
-  onPress(part: Part): void;
+  onPress(part: PartOutline): void;
 }
 
 /** One row of a list in which a part is chosen. */

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,8 @@ import { Badge } from '@/components/shared/Badge';
 import { Icon } from '@/components/shared/Icon';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
-import type { Part } from '@/domain/entities';
+import { VirtualList } from '@/components/shared/VirtualList';
+import type { PartOutline } from '@/domain/findings';
 import { colors, sizes, spacing } from '@/theme/theme';
 
 import { PartOption } from './PartOption';
@@ -17,9 +17,9 @@ const FILTERS = ['unplotted', 'plotted'] as const;
 type Filter = (typeof FILTERS)[number];
 
 interface PlotLegendProps {
-  partsByFilter: Record<Filter, Part[]>;
+  partsByFilter: Record<Filter, PartOutline[]>;
   currentPartId: string | undefined;
-  onSelect(part: Part): void;
+  onSelect(part: PartOutline): void;
 }
 
 /** Lists the unplotted parts in red, or the plotted ones. It fills its parent. */
@@ -59,12 +59,11 @@ export function PlotLegend({ partsByFilter, currentPartId, onSelect }: PlotLegen
           ))}
         </View>
       </View>
-      <FlashList
+      <VirtualList
         key={filter}
         data={partsByFilter[filter]}
         extraData={currentPartId}
         keyExtractor={(part) => part.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <PartOption

@@ -5,14 +5,14 @@ import { toast } from 'sonner-native';
 
 import { indexParts, useMapContent } from '@/components/drawing/mapContent';
 import { applyPartLevel, getLevelPaint } from '@/components/drawing/shapePaint';
-import type { Drawing, Level, Part, Point, ShapeKind } from '@/domain/entities';
+import type { Drawing, Level, Point, ShapeKind } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { MAX_SHAPE_POINT_COUNT } from '@/domain/limits';
 import { findEnclosedPart } from '@/domain/plotting';
 import { applyDraft, editShape, type MapDraft, type Outline } from '@/domain/shapeEdits';
 import { isValidGeometry, type MapShape } from '@/domain/shapes';
 import { useAccount } from '@/hooks/useAccount';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { listParts } from '@/repositories/parts';
+import { usePartOutlines } from '@/hooks/usePartOutlines';
 import { STROKE_COLORS } from '@/theme/appearance';
 
 import { useMapDraft } from './useMapDraft';
@@ -34,7 +34,7 @@ export function useMapEditor(drawing: Drawing, initialPartId: string | undefined
   const { context } = useAccount();
   const { projectId } = drawing;
   const { markers, savedShapes } = useMapContent(drawing);
-  const parts = useLiveQuery(['part'], (database) => listParts(database, projectId), [projectId]);
+  const parts = usePartOutlines(projectId);
   const { draft, pushDraft, commit, ...history } = useMapDraft(drawing);
   const [chosenTool, setChosenTool] = useState<Tool>(
     initialPartId || savedShapes.length === 0 ? 'impact' : 'select',
@@ -87,7 +87,7 @@ export function useMapEditor(drawing: Drawing, initialPartId: string | undefined
     return undefined;
   }
 
-  function setImpact(part: Part | undefined, level: Level): void {
+  function setImpact(part: PartOutline | undefined, level: Level): void {
     const partId = part?.id ?? null;
     setPreset({ partId: selectedShape ? null : partId, level, isChosen: !selectedShape });
     changeSelected({ partId, ...getLevelPaint(level) });
@@ -149,7 +149,7 @@ export function useMapEditor(drawing: Drawing, initialPartId: string | undefined
       if (isUnlinking) toast.info(t('map.editor.unlinked', { partNumber: linkedPart.partNumber }));
       setImpact(isUnlinking ? undefined : linkedPart, level);
     },
-    linkPart: (part: Part | undefined) =>
+    linkPart: (part: PartOutline | undefined) =>
       setImpact(part, part?.level ?? style.level ?? preset.level),
     save(): void {
       const closedDraft = closeOutline();

@@ -4,7 +4,8 @@ import { toast } from 'sonner-native';
 
 import { indexParts } from '@/components/drawing/mapContent';
 import { BELOW_HEADER_TOASTER_ID, renderToastAction } from '@/components/shared/Toasts';
-import type { Drawing, Part, Point } from '@/domain/entities';
+import type { Drawing, Point } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { isSameFloor } from '@/domain/floors';
 import {
   buildMarkers,
@@ -17,7 +18,7 @@ import {
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { listParts } from '@/repositories/parts';
+import { usePartOutlines } from '@/hooks/usePartOutlines';
 import { createPlot } from '@/repositories/plots';
 import {
   createRecord,
@@ -48,7 +49,7 @@ interface PlotView {
 export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionOptions) {
   const { t } = useTranslation();
   const { context } = useAccount();
-  const parts = useLiveQuery(['part'], (database) => listParts(database, projectId), [projectId]);
+  const parts = usePartOutlines(projectId);
   const plots = useLiveQuery(
     ['plot'],
     (database) => listProjectRecords(database, 'plot', projectId),
@@ -63,7 +64,7 @@ export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionO
     return drawings.find(({ id }) => id === drawingId) ?? drawings[0];
   }
 
-  function getPartView(part: Part, openDrawing: Drawing): PlotView {
+  function getPartView(part: PartOutline, openDrawing: Drawing): PlotView {
     const drawingId = chooseDrawing(part, drawings, plots, openDrawing).id;
     const drawingMarkers = markers.filter(({ plot }) => plot.drawingId === drawingId);
     return { drawingId, partId: part.id, focusPoint: findFocusPoint(part, drawingMarkers) };
@@ -140,7 +141,7 @@ export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionO
     },
     isAutoAdvancing,
     setIsAutoAdvancing,
-    selectPart: (part: Part) => setView(getPartView(part, drawing)),
+    selectPart: (part: PartOutline) => setView(getPartView(part, drawing)),
     selectDrawing,
     selectPlot: (selectedPlotId: string | undefined) => setView({ ...view, selectedPlotId }),
     placeMarker: place.run,

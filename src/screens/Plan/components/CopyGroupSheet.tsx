@@ -7,39 +7,39 @@ import { z } from 'zod';
 import { Button } from '@/components/shared/Button';
 import { FormField, FormTextField } from '@/components/shared/form/FormField';
 import { Sheet } from '@/components/shared/overlay/Sheet';
-import type { Part } from '@/domain/entities';
 import { requiredName } from '@/domain/fieldSchemas';
+import type { PartOutline } from '@/domain/findings';
 import { isWithinPartLimit, nameListSchema, proposeNextName, splitNames } from '@/domain/plan';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { addParts } from '@/repositories/parts';
 
 import { filterUsedNames, listGroupNames } from '../groupNames';
-import type { GroupRow } from '../planRows';
+import type { PartGroup } from '../planRows';
 import { FloorField } from './FloorField';
 
 const copySchema = z.object({ floor: requiredName, names: nameListSchema });
 
 interface CopyGroupSheetProps {
   projectId: string;
-  row: GroupRow;
-  planParts: Part[];
+  group: PartGroup;
+  planParts: PartOutline[];
   onClose(): void;
 }
 
-export function CopyGroupSheet({ projectId, row, planParts, onClose }: CopyGroupSheetProps) {
+export function CopyGroupSheet({ projectId, group, planParts, onClose }: CopyGroupSheetProps) {
   const { t } = useTranslation();
   const { context } = useAccount();
-  const { kind } = row;
+  const { kind } = group;
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(copySchema),
     defaultValues: {
-      floor: row.floor,
-      names: proposeNextName(row.name, listGroupNames(planParts, kind, row.floor)),
+      floor: group.floor,
+      names: proposeNextName(group.name, listGroupNames(planParts, kind, group.floor)),
     },
   });
   const copyCount =
-    Math.max(1, splitNames(useWatch({ control, name: 'names' })).length) * row.parts.length;
+    Math.max(1, splitNames(useWatch({ control, name: 'names' })).length) * group.parts.length;
 
   function copyGroup({ floor, names }: z.output<typeof copySchema>) {
     if (filterUsedNames(names, listGroupNames(planParts, kind, floor)).length > 0) {
@@ -48,7 +48,7 @@ export function CopyGroupSheet({ projectId, row, planParts, onClose }: CopyGroup
     if (!isWithinPartLimit(planParts.length, copyCount))
       return setError('names', { message: 'plan.error.partLimit' });
     const copies = names.flatMap((name) =>
-      row.parts.map((part) =>
+      group.parts.map((part) =>
         kind === 'floor' ? { ...part, floor: name } : { ...part, floor, room: name },
       ),
     );
@@ -61,7 +61,7 @@ export function CopyGroupSheet({ projectId, row, planParts, onClose }: CopyGroup
   return (
     <Sheet
       title={t(`plan.${kind}.copy`)}
-      subtitle={row.name}
+      subtitle={group.name}
       onClose={onClose}
       footer={<Button label={t('plan.addCount', { count: copyCount })} onPress={submit.run} />}
     >

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { SuggestionChips } from '@/components/shared/form/SuggestionChips';
 import { TextField } from '@/components/shared/form/TextField';
-import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { listFloors } from '@/domain/rooms';
 
 const COMMON_FLOORS = ['1F', '2F', '3F', 'B1F', 'RF'];
 
 interface FloorFieldProps {
-  planParts: Part[];
+  planParts: PartOutline[];
   name?: string;
   value: string;
   error?: string;

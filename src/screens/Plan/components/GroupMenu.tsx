@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/shared/ListRow';
 import { Sheet } from '@/components/shared/overlay/Sheet';
-import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { canDeletePartOrDrawing } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
 
 import { useDeleteParts } from '../hooks/useDeleteParts';
 import type { PartTarget } from '../partTarget';
-import type { GroupRow } from '../planRows';
+import type { PartGroup } from '../planRows';
 import { CopyGroupSheet } from './CopyGroupSheet';
 import { RenameGroupSheet } from './RenameGroupSheet';
 
 interface GroupMenuProps {
   projectId: string;
-  row: GroupRow;
-  planParts: Part[];
+  group: PartGroup;
+  planParts: PartOutline[];
   onAddPart(target: PartTarget): void;
   onAddRooms(floor: string): void;
   onClose(): void;
@@ -25,7 +25,7 @@ interface GroupMenuProps {
 /** The actions on a whole room or floor. */
 export function GroupMenu({
   projectId,
-  row,
+  group,
   planParts,
   onAddPart,
   onAddRooms,
@@ -35,14 +35,14 @@ export function GroupMenu({
   const { user } = useAccount();
   const deleteParts = useDeleteParts(projectId);
   const [step, setStep] = useState<'menu' | 'copy' | 'rename'>('menu');
-  const { kind, floor, name, parts } = row;
+  const { kind, floor, name, parts } = group;
 
   if (step === 'copy')
     return (
-      <CopyGroupSheet projectId={projectId} row={row} planParts={planParts} onClose={onClose} />
+      <CopyGroupSheet projectId={projectId} group={group} planParts={planParts} onClose={onClose} />
     );
   if (step === 'rename')
-    return <RenameGroupSheet row={row} planParts={planParts} onClose={onClose} />;
+    return <RenameGroupSheet group={group} planParts={planParts} onClose={onClose} />;
 
   function addToGroup() {
     onClose();

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,14 +9,14 @@ import { CardSegment } from '@/components/shared/CardSegment';
 import { SwitchField } from '@/components/shared/form/SwitchField';
 import { ListRow } from '@/components/shared/ListRow';
 import { Notice } from '@/components/shared/Notice';
+import { VirtualList } from '@/components/shared/VirtualList';
 import type { Project } from '@/domain/entities';
 import { getPlannedPartKey, isWithinPartLimit, type PlannedPart } from '@/domain/plan';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { usePartOutlines } from '@/hooks/usePartOutlines';
 import { formatPartRoom, formatPartTitle } from '@/i18n/partLabels';
 import type { ImportedRow, RowProblem } from '@/planFiles/parsePlanRow';
 import { formatRowPosition, formatRowProblem } from '@/planFiles/planMessages';
 import type { ParsedPlan } from '@/planFiles/readPlanFile';
-import { listParts } from '@/repositories/parts';
 import { ProjectFooterBar } from '@/screens/Projects/components/ProjectFooterBar';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
@@ -42,9 +41,7 @@ export function ImportPreview({
 }: ImportPreviewProps) {
   const { t } = useTranslation();
   const [includesDuplicates, setIncludesDuplicates] = useState(false);
-  const planParts = useLiveQuery(['part'], (database) => listParts(database, project.id), [
-    project.id,
-  ]);
+  const planParts = usePartOutlines(project.id);
   const duplicateRows = useMemo(() => {
     const plannedKeys = new Set(planParts.map(getPlannedPartKey));
     return new Set(rows.filter((row) => plannedKeys.has(getPlannedPartKey(row.part))));
@@ -109,7 +106,7 @@ export function ImportPreview({
   return (
     <>
       <View style={layout.column}>
-        <FlashList
+        <VirtualList
           data={items}
           tabIndex={0}
           getItemType={(item) => ('part' in item ? 'part' : 'problem')}

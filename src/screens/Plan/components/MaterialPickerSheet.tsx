@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { LevelBadge } from '@/components/shared/Badge';
 import { SearchPickerSheet } from '@/components/shared/overlay/SearchPickerSheet';
 import { isMaterialCode, MATERIAL_CODES, MATERIAL_LEVELS } from '@/config/catalogue';
-import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { formatMaterial, parseMaterial } from '@/i18n/partLabels';
 
 interface MaterialPickerSheetProps {
   /** Their free-text materials are offered after the catalogue. */
-  planParts: Part[];
+  planParts: PartOutline[];
   value: string;
   onChange(materialCategory: string): void;
   onClose(): void;

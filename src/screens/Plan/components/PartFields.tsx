@@ -9,7 +9,7 @@ import { SuggestionChips } from '@/components/shared/form/SuggestionChips';
 import { SwitchField } from '@/components/shared/form/SwitchField';
 import { TextField } from '@/components/shared/form/TextField';
 import { LOCATION_CODES } from '@/config/catalogue';
-import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { MAX_SAMPLE_COUNT } from '@/domain/limits';
 import type { PlannedPart, PlannedPartValues } from '@/domain/plan';
 import { formatMaterial } from '@/i18n/partLabels';
@@ -22,7 +22,7 @@ const MAX_ROOM_SUGGESTION_COUNT = 30;
 
 interface PartFieldsProps {
   form: UseFormReturn<PlannedPartValues, unknown, PlannedPart>;
-  planParts: Part[];
+  planParts: PartOutline[];
 }
 
 export function PartFields({ form: { control, setValue }, planParts }: PartFieldsProps) {

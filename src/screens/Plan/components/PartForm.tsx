@@ -16,10 +16,11 @@ import { canDeletePartOrDrawing } from '@/domain/permissions';
 import { isWithinPartLimit, plannedPartSchema, type PlannedPartValues } from '@/domain/plan';
 import { useAccount } from '@/hooks/useAccount';
 import { useLastDefined } from '@/hooks/useLastDefined';
-import { useLiveQuery } from '@/hooks/useLiveQuery';
+import { usePartOutlines } from '@/hooks/usePartOutlines';
+import { useRecord } from '@/hooks/useRecord';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { formatLocation, formatPartRoom, formatPartTitle, parseLocation } from '@/i18n/partLabels';
-import { addPart, listParts, updatePlannedPart } from '@/repositories/parts';
+import { addPart, updatePlannedPart } from '@/repositories/parts';
 import { ProjectFooterBar } from '@/screens/Projects/components/ProjectFooterBar';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
@@ -62,10 +63,8 @@ function SinglePartForm({ presentation, project, target, onTargetChange, ref }: 
   const navigation = useNavigation();
   const { user, context } = useAccount();
   const deleteParts = useDeleteParts(projectId);
-  const planParts = useLiveQuery(['part'], (database) => listParts(database, projectId), [
-    projectId,
-  ]);
-  const livePart = planParts.find(({ id }) => id === target.partId);
+  const planParts = usePartOutlines(projectId);
+  const livePart = useRecord('part', target.partId);
   const part = useLastDefined(livePart);
   const isPane = presentation === 'pane';
 

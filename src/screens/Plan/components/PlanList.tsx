@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,8 @@ import { CardSegment } from '@/components/shared/CardSegment';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListRow } from '@/components/shared/ListRow';
 import { Text } from '@/components/shared/Text';
-import type { Part } from '@/domain/entities';
+import { VirtualList } from '@/components/shared/VirtualList';
+import type { PartOutline } from '@/domain/findings';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { formatLocation, formatMaterial, formatPartTitle } from '@/i18n/partLabels';
@@ -18,10 +18,10 @@ import { buildPlanRows, type GroupRow, type PlanRow } from '../planRows';
 import { PlannedActionBadge } from './PlannedActionBadge';
 
 interface PlanListProps {
-  parts: Part[];
+  parts: PartOutline[];
   mode: 'view' | 'edit' | 'reorder';
   selectedPartId?: string;
-  onPartPress(part: Part): void;
+  onPartPress(part: PartOutline): void;
   onGroupMenu(row: GroupRow): void;
 }
 
@@ -91,13 +91,12 @@ export function PlanList({ parts, mode, selectedPartId, onPartPress, onGroupMenu
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       // A list without buttons needs the focus itself to be scrolled from a keyboard.
       tabIndex={mode === 'view' ? 0 : undefined}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => renderRow(item)}
     />
   );
@@ -115,7 +114,7 @@ function MoveButtons({
   // Moving down is the next row moving up, which leaves the position of the room and floor intact.
   const swap = useAction(
     'plan.reorder',
-    ([anchor]: Part[] = [], laterParts: Part[] = []) =>
+    ([anchor]: PartOutline[] = [], laterParts: PartOutline[] = []) =>
       anchor && movePartsBefore(context, laterParts, anchor),
   );
   return (

@@ -7,7 +7,8 @@ import { Button } from '@/components/shared/Button';
 import { IconButton } from '@/components/shared/IconButton';
 import { ActionSheet } from '@/components/shared/overlay/ActionSheet';
 import { Text } from '@/components/shared/Text';
-import type { Part, Project } from '@/domain/entities';
+import type { Project } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { isProjectReadOnly } from '@/domain/permissions';
 import { getRoomKey } from '@/domain/rooms';
 import { layout } from '@/theme/layout';
@@ -17,7 +18,7 @@ import { useExportPlan } from '../hooks/useExportPlan';
 
 interface PlanToolbarProps {
   project: Project;
-  parts: Part[];
+  parts: PartOutline[];
   isReordering: boolean;
   onReorderingChange(isReordering: boolean): void;
 }

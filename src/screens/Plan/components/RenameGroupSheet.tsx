@@ -6,26 +6,26 @@ import { z } from 'zod';
 import { Button } from '@/components/shared/Button';
 import { FormTextField } from '@/components/shared/form/FormField';
 import { Sheet } from '@/components/shared/overlay/Sheet';
-import type { Part } from '@/domain/entities';
 import { requiredName } from '@/domain/fieldSchemas';
+import type { PartOutline } from '@/domain/findings';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { renameParts } from '@/repositories/parts';
 
 import { filterUsedNames, listGroupNames } from '../groupNames';
-import type { GroupRow } from '../planRows';
+import type { PartGroup } from '../planRows';
 
 interface RenameGroupSheetProps {
-  row: GroupRow;
-  planParts: Part[];
+  group: PartGroup;
+  planParts: PartOutline[];
   onClose(): void;
 }
 
-export function RenameGroupSheet({ row, planParts, onClose }: RenameGroupSheetProps) {
+export function RenameGroupSheet({ group, planParts, onClose }: RenameGroupSheetProps) {
   const { t } = useTranslation();
   const { context } = useAccount();
-  const otherNames = listGroupNames(planParts, row.kind, row.floor).filter(
-    (name) => name !== row.name,
+  const otherNames = listGroupNames(planParts, group.kind, group.floor).filter(
+    (name) => name !== group.name,
   );
   const schema = z.object({
     name: requiredName.refine(
@@ -35,24 +35,24 @@ export function RenameGroupSheet({ row, planParts, onClose }: RenameGroupSheetPr
   });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name: row.name },
+    defaultValues: { name: group.name },
   });
   const submit = useAction('plan.rename', () =>
     handleSubmit(({ name }) => {
-      renameParts(context, row.parts, { [row.kind]: name });
+      renameParts(context, group.parts, { [group.kind]: name });
       onClose();
     })(),
   );
   return (
     <Sheet
-      title={t(`plan.${row.kind}.rename`)}
+      title={t(`plan.${group.kind}.rename`)}
       onClose={onClose}
       footer={<Button label={t('action.save')} onPress={submit.run} />}
     >
       <FormTextField
         control={control}
         name="name"
-        label={t(`partField.${row.kind}`)}
+        label={t(`partField.${group.kind}`)}
         autoFocus
         onSubmitEditing={() => submit.run()}
       />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { FieldFrame } from '@/components/shared/form/FieldFrame';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListRow } from '@/components/shared/ListRow';
-import type { Part } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import type { ChecklistItem } from '@/domain/plan';
 import { formatLocation, formatMaterial } from '@/i18n/partLabels';
 import { spacing } from '@/theme/theme';
@@ -13,7 +13,7 @@ import { spacing } from '@/theme/theme';
 import { MaterialPickerSheet } from './MaterialPickerSheet';
 
 interface RoomChecklistProps {
-  planParts: Part[];
+  planParts: PartOutline[];
   name: string;
   value: ChecklistItem[];
   error?: string;

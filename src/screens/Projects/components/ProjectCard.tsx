@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,18 +23,25 @@ interface SyncCounts {
 
 interface ProjectCardProps extends SyncCounts {
   project: ProjectSummary;
-  onPress(): void;
 }
 
-export function ProjectCard({ project, pendingCount, conflictCount, onPress }: ProjectCardProps) {
+export const ProjectCard = memo(function ProjectCard({
+  project,
+  pendingCount,
+  conflictCount,
+}: ProjectCardProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { clock } = useServices();
   // Only visible cards are mounted, so the list never counts the parts of every project.
   const progress = useLiveQuery(['part'], (database) => getProjectProgress(database, project.id), [
     project.id,
   ]);
   return (
-    <Touchable onPress={onPress} style={styles.touchable}>
+    <Touchable
+      onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
+      style={styles.touchable}
+    >
       <Card style={styles.card}>
         <View style={styles.summary}>
           <View style={styles.texts}>
@@ -69,7 +78,7 @@ export function ProjectCard({ project, pendingCount, conflictCount, onPress }: P
       </Card>
     </Touchable>
   );
-}
+});
 
 function SyncBadge({ pendingCount, conflictCount }: SyncCounts) {
   const { t } = useTranslation();

@@ -6,7 +6,8 @@ import { Card, Divider } from '@/components/shared/Card';
 import type { IconName } from '@/components/shared/Icon';
 import { ListRow } from '@/components/shared/ListRow';
 import { SectionHeader } from '@/components/shared/SectionHeader';
-import type { Part, Project } from '@/domain/entities';
+import type { Project } from '@/domain/entities';
+import type { PartOutline } from '@/domain/findings';
 import { useAction } from '@/hooks/useAction';
 import type { Language } from '@/i18n/i18n';
 import { useLanguage } from '@/i18n/LanguageProvider';
@@ -28,7 +29,7 @@ const ICONS: Record<SpreadsheetKind, IconName> = {
   analysisRequest: 'droplet',
 };
 
-export function CreateSection({ project, parts }: { project: Project; parts: Part[] }) {
+export function CreateSection({ project, parts }: { project: Project; parts: PartOutline[] }) {
   const { t } = useTranslation();
   const { language: appLanguage } = useLanguage();
   const { generateReport, generatorViews } = useReportGenerator();

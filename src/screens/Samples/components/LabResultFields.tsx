@@ -8,7 +8,7 @@ import { SuggestionChips } from '@/components/shared/form/SuggestionChips';
 import { TextField } from '@/components/shared/form/TextField';
 import { TileField } from '@/components/shared/form/TileField';
 import { SAMPLE_RESULTS } from '@/domain/entities';
-import type { PartSummary } from '@/domain/findings';
+import type { PartOutline } from '@/domain/findings';
 import type { LabResult, LabResultValues } from '@/domain/labResults';
 import type { SampleGroup } from '@/domain/samples';
 
@@ -20,7 +20,7 @@ const QUALITATIVE_METHODS = ['JIS A 1481-1', 'JIS A 1481-2'];
 
 interface LabResultFieldsProps {
   control: Control<LabResultValues, unknown, LabResult>;
-  group: SampleGroup<PartSummary>;
+  group: SampleGroup<PartOutline>;
   /** The number of parts that saving would change. */
   changeCount: number;
   disabled: boolean;

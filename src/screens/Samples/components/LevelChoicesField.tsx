@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { FieldProps } from '@/components/shared/form/FieldFrame';
 import type { Level } from '@/domain/entities';
-import type { PartSummary } from '@/domain/findings';
+import type { PartOutline } from '@/domain/findings';
 import { resolveFindings, type LevelChoice } from '@/domain/labResults';
 import { listMaterials, type SampleGroup } from '@/domain/samples';
 import { formatMaterial } from '@/i18n/partLabels';
 import { LevelField } from '@/screens/Survey/components/FindingFields';
 
 interface LevelChoicesFieldProps extends Omit<FieldProps, 'label'> {
-  group: SampleGroup<PartSummary>;
+  group: SampleGroup<PartOutline>;
   value: LevelChoice[];
   onChange(value: LevelChoice[]): void;
 }

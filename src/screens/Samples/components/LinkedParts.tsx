@@ -8,7 +8,7 @@ import { Icon } from '@/components/shared/Icon';
 import { SectionHeader } from '@/components/shared/SectionHeader';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
-import type { Finding, PartSummary } from '@/domain/findings';
+import type { Finding, PartOutline } from '@/domain/findings';
 import { formatLocation, formatPartRoom } from '@/i18n/partLabels';
 import { FindingBadges, PartNumber, partRowStyles } from '@/screens/Survey/components/PartRow';
 import { describeFinding } from '@/screens/Survey/describeFinding';
@@ -17,7 +17,7 @@ import { colors, spacing } from '@/theme/theme';
 const PAGE_SIZE = 40;
 
 interface LinkedPart {
-  part: PartSummary;
+  part: PartOutline;
   /** The finding that saving will give the part, if that changes it. */
   finding?: Finding;
 }

@@ -3,7 +3,7 @@ import { toast } from 'sonner-native';
 
 import { Button } from '@/components/shared/Button';
 import { useConfirm } from '@/components/shared/overlay/ConfirmProvider';
-import type { PartSummary } from '@/domain/findings';
+import type { PartOutline } from '@/domain/findings';
 import { planResultRemoval } from '@/domain/labResults';
 import type { SampleGroup } from '@/domain/samples';
 import { useAccount } from '@/hooks/useAccount';
@@ -11,7 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { removeLabResult } from '@/repositories/samples';
 
 interface RemoveResultButtonProps {
-  group: SampleGroup<PartSummary>;
+  group: SampleGroup<PartOutline>;
   onRemoved(): void;
 }
 

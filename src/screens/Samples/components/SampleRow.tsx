@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/shared/Badge';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
-import type { PartSummary } from '@/domain/findings';
+import type { PartOutline } from '@/domain/findings';
 import { countOutdatedParts } from '@/domain/labResults';
 import type { SampleGroup } from '@/domain/samples';
 import { formatPartRoom } from '@/i18n/partLabels';
@@ -17,7 +17,7 @@ export function SampleRow({
   group,
   onPress,
 }: {
-  group: SampleGroup<PartSummary>;
+  group: SampleGroup<PartOutline>;
   onPress(): void;
 }) {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import {
 import { listMaterials, optionalSampleId } from '@/domain/samples';
 import { useDiscardQuestion } from '@/hooks/useLeaveGuard';
 
-import { useSampleOptions } from '../hooks/useSampleOptions';
+import { useSampleGroups } from '../hooks/useSampleGroups';
 import { BulkSaveFooter } from './BulkSaveFooter';
 import { EvidenceField, JudgementField, LevelField } from './FindingFields';
 import { SampleIdField } from './SampleIdField';
@@ -28,7 +28,7 @@ interface BulkEditSheetProps {
 export function BulkEditSheet({ projectId, parts, onSave, onClose }: BulkEditSheetProps) {
   const { t } = useTranslation();
   const askToDiscard = useDiscardQuestion();
-  const sampleGroups = useSampleOptions(projectId);
+  const sampleGroups = useSampleGroups(projectId);
   const [choices, setChoices] = useState(EMPTY_PATCH);
   const [sampleIdText, setSampleIdText] = useState('');
 

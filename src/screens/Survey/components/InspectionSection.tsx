@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,14 +7,17 @@ import { SuggestionChips } from '@/components/shared/form/SuggestionChips';
 import { SwitchField } from '@/components/shared/form/SwitchField';
 import { TextField } from '@/components/shared/form/TextField';
 
-import type { PartSurveyState } from '../hooks/usePartSurvey';
+import type { SectionProps } from './sectionProps';
 
 const COMMON_REASONS = ['locked', 'outOfReach', 'concealed', 'inUse'] as const;
 
 /** "Could not inspect" and its reason. */
-export function InspectionSection({ survey }: { survey: PartSurveyState }) {
+export const InspectionSection = memo(function InspectionSection({
+  form,
+  isReadOnly,
+}: SectionProps) {
   const { t } = useTranslation();
-  const { form, control, isReadOnly } = survey;
+  const { control } = form;
   const isInaccessible = useWatch({ control, name: 'isInaccessible' });
   const reasons = COMMON_REASONS.map((reason) => t(`survey.form.reasons.${reason}`));
   return (
@@ -47,4 +51,4 @@ export function InspectionSection({ survey }: { survey: PartSurveyState }) {
       )}
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -6,16 +7,20 @@ import type { Judgement } from '@/domain/entities';
 import { getSuggestedLevel, isLevelRequired } from '@/domain/findings';
 import { formatMaterial } from '@/i18n/partLabels';
 
-import type { PartSurveyState } from '../hooks/usePartSurvey';
 import { EvidenceField, JudgementField, LevelField } from './FindingFields';
+import type { SectionProps } from './sectionProps';
 
 /** The judgement with its level and evidence. */
-export function JudgementSection({ survey }: { survey: PartSurveyState }) {
+export const JudgementSection = memo(function JudgementSection({
+  form,
+  materialCategory,
+  isReadOnly,
+}: SectionProps) {
   const { t } = useTranslation();
-  const { part, form, control, isReadOnly } = survey;
+  const { control } = form;
   const [judgement, isInaccessible] = useWatch({ control, name: ['judgement', 'isInaccessible'] });
-  const suggestedLevel = getSuggestedLevel(part.materialCategory);
-  const material = formatMaterial(t, part.materialCategory);
+  const suggestedLevel = getSuggestedLevel(materialCategory);
+  const material = formatMaterial(t, materialCategory);
 
   function suggestLevel(nextJudgement: Judgement): void {
     if (isLevelRequired(nextJudgement) && form.getValues('level') === null) {
@@ -75,4 +80,4 @@ export function JudgementSection({ survey }: { survey: PartSurveyState }) {
       />
     </>
   );
-}
+});

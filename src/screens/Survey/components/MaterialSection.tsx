@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -5,15 +6,20 @@ import { FormField, FormTextField } from '@/components/shared/form/FormField';
 import { SegmentedField } from '@/components/shared/form/SegmentedField';
 import { QUANTITY_UNITS } from '@/domain/entities';
 
-import type { PartSurveyState } from '../hooks/usePartSurvey';
-import { useSampleOptions } from '../hooks/useSampleOptions';
+import { useSampleGroups } from '../hooks/useSampleGroups';
 import { SampleIdField } from './SampleIdField';
+import type { SectionProps } from './sectionProps';
 
 /** The sample ID, material name and quantity. */
-export function MaterialSection({ survey }: { survey: PartSurveyState }) {
+export const MaterialSection = memo(function MaterialSection({
+  form,
+  projectId,
+  materialCategory,
+  isReadOnly,
+}: SectionProps) {
   const { t } = useTranslation();
-  const { part, control, isReadOnly } = survey;
-  const sampleGroups = useSampleOptions(part.projectId);
+  const { control } = form;
+  const sampleGroups = useSampleGroups(projectId);
   const hasQuantity = useWatch({ control, name: 'quantity' }) !== '';
   const unitOptions = QUANTITY_UNITS.map((value) => ({ value, label: t(`quantityUnit.${value}`) }));
   return (
@@ -25,7 +31,7 @@ export function MaterialSection({ survey }: { survey: PartSurveyState }) {
           <SampleIdField
             {...field}
             groups={sampleGroups}
-            materialCategories={[part.materialCategory]}
+            materialCategories={[materialCategory]}
             disabled={isReadOnly}
           />
         )}
@@ -59,4 +65,4 @@ export function MaterialSection({ survey }: { survey: PartSurveyState }) {
       )}
     </>
   );
-}
+});

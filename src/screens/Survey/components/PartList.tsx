@@ -1,18 +1,17 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import {
   useEffect,
   useEffectEvent,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { CardSegment } from '@/components/shared/CardSegment';
-import { ListCell } from '@/components/shared/ListCell';
 import { SectionHeader } from '@/components/shared/SectionHeader';
+import { VirtualList } from '@/components/shared/VirtualList';
 import type { PartSummary } from '@/domain/findings';
 import { groupByRoom, type RoomGroup } from '@/domain/rooms';
 import { spacing } from '@/theme/theme';
@@ -37,8 +36,6 @@ interface PartListProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-const FIXED_SCROLL_OFFSET = { disabled: true };
-
 function buildItems(parts: PartSummary[]): ListItem[] {
   return groupByRoom(parts).flatMap((room): ListItem[] => [
     { type: 'room', key: room.key, room },
@@ -61,32 +58,34 @@ export function PartList({
   contentStyle,
 }: PartListProps) {
   const listRef = useRef<FlashListRef<ListItem>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const isLoaded = useRef(false);
   const items = useMemo(() => buildItems(parts), [parts]);
 
-  const revealActivePart = useEffectEvent(() => {
+  function revealActivePart(): void {
     const list = listRef.current;
     const index = items.findIndex((item) => item.key === activePartId);
     if (!list || index < 0) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     if (index < startIndex || index >= endIndex)
       void list.scrollToIndex({ index, viewPosition: 0.5 });
-  });
+  }
 
-  useEffect(() => {
+  function handleLoad(): void {
+    isLoaded.current = true;
+    revealActivePart();
+  }
+
+  const followActivePart = useEffectEvent(() => {
     // computeVisibleIndices throws before the list's first layout.
-    if (isLoaded) revealActivePart();
-  }, [activePartId, isLoaded]);
-  useEffect(
-    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
-    [scrollResetKey],
-  );
+    if (isLoaded.current) revealActivePart();
+  });
+  useEffect(() => followActivePart(), [activePartId]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
-      CellRendererComponent={ListCell}
       data={items}
+      scrollResetKey={scrollResetKey}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={({ item }) =>
@@ -104,9 +103,7 @@ export function PartList({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      onLoad={() => setIsLoaded(true)}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
+      onLoad={handleLoad}
       keyboardDismissMode="on-drag"
       contentContainerStyle={contentStyle}
     />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,13 +24,12 @@ interface PartRowProps {
 
 export function PartRow({ part, onPress, onLongPress, isChecked, isHighlighted }: PartRowProps) {
   const { t } = useTranslation();
-  const isUnplotted = part.plotCount === 0;
   const label = [
     t('survey.partNumber', { partNumber: part.partNumber }),
     formatPartTitle(t, part),
     describeFinding(t, part),
     part.photoCount > 0 && t('survey.photoCount', { count: part.photoCount }),
-    isUnplotted && t('survey.unplotted'),
+    part.plotCount === 0 && t('survey.unplotted'),
   ];
   return (
     <Touchable
@@ -41,6 +41,16 @@ export function PartRow({ part, onPress, onLongPress, isChecked, isHighlighted }
       style={[partRowStyles.row, isHighlighted && styles.highlighted]}
     >
       {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
+      <PartRowContent {...part} />
+    </Touchable>
+  );
+}
+
+/** Takes the fields as props, so that a save renders again only the row that it changed. */
+const PartRowContent = memo(function PartRowContent(part: PartSummary) {
+  const { t } = useTranslation();
+  return (
+    <>
       <PartNumber partNumber={part.partNumber} />
       <View style={partRowStyles.lines}>
         <View style={styles.line}>
@@ -60,7 +70,7 @@ export function PartRow({ part, onPress, onLongPress, isChecked, isHighlighted }
               <Text variant="caption">{part.photoCount}</Text>
             </>
           )}
-          {isUnplotted && (
+          {part.plotCount === 0 && (
             <>
               <Text variant="caption">·</Text>
               <Text variant="caption" color={colors.danger} style={styles.unplotted}>
@@ -70,9 +80,9 @@ export function PartRow({ part, onPress, onLongPress, isChecked, isHighlighted }
           )}
         </View>
       </View>
-    </Touchable>
+    </>
   );
-}
+});
 
 export function PartNumber({ partNumber }: { partNumber: number }) {
   return (

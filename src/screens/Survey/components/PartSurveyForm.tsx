@@ -29,15 +29,17 @@ interface PartSurveyFormProps {
 export function PartSurveyForm({ survey, hasTwoColumns, isOnSurface }: PartSurveyFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { part, control, scroller, isReadOnly, isDeleted } = survey;
+  const { part, form, control, scroller, isReadOnly, isDeleted } = survey;
   const isMediaReadOnly = isReadOnly || isDeleted;
   const Section = isOnSurface ? View : Card;
 
+  const { projectId, materialCategory } = part;
+  const sectionProps = { form, projectId, materialCategory, isReadOnly };
   const findingFields = (
     <>
-      <JudgementSection survey={survey} />
-      <MaterialSection survey={survey} />
-      <InspectionSection survey={survey} />
+      <JudgementSection {...sectionProps} />
+      <MaterialSection {...sectionProps} />
+      <InspectionSection {...sectionProps} />
     </>
   );
   const notesField = (

@@ -32,7 +32,8 @@ export function SameMaterialSheet({ source, onSave, onClose }: SameMaterialSheet
       part.id !== source.id && isSameMaterial(part.materialCategory, source.materialCategory),
   );
   const possibleChanges = planBulkEdit(matchingParts, source);
-  const candidates = possibleChanges.map(({ part }) => part);
+  const candidateIds = new Set(possibleChanges.map(({ part }) => part.id));
+  const candidates = matchingParts.filter(({ id }) => candidateIds.has(id));
   const safeParts = candidates.filter((part) => isSafeTarget(part, source));
   const selection = useSelection(() => safeParts);
   const changes = possibleChanges.filter(({ part }) => selection.includes(part));

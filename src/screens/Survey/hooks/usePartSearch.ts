@@ -8,8 +8,6 @@ import { formatPartTitle } from '@/i18n/partLabels';
 /** Returns the `parts` that contain every word of `query`. */
 export function usePartSearch(parts: PartSummary[], query: string): PartSummary[] {
   const { t } = useTranslation();
-  // Not a deferred value: FlashList updates its layouts during render, and throws for a layout
-  // event that arrives before a deferred render commits.
   const trimmedQuery = query.trim();
 
   return useMemo(() => {

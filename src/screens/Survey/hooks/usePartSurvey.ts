@@ -9,7 +9,7 @@ import { getPartSurveyValues, partSurveySchema } from '@/domain/partSurveyForm';
 import { useAccount } from '@/hooks/useAccount';
 import { useRecordForm } from '@/hooks/useRecordForm';
 import { saveFinding } from '@/repositories/findings';
-import { listPartSummaries } from '@/repositories/partSummaries';
+import { listPartOutlines } from '@/repositories/parts';
 
 import { getPartDraftKey, type OpenedPart } from './useOpenedPart';
 
@@ -57,7 +57,7 @@ export function usePartSurvey(opened: OpenedPart, { onOpenPart, onFinished }: Pa
     const elapsedMs = context.clock.now().getTime() - openedAt;
     if (!recordForm.isDirty && elapsedMs < DOUBLE_TAP_INTERVAL_MS) return;
     await recordForm.submit((saved) => {
-      const parts = listPartSummaries(context.database, saved.projectId);
+      const parts = listPartOutlines(context.database, saved.projectId);
       const nextPart = findNextUnsurveyedPart(parts, saved.id);
       if (!nextPart) return finish(saved, t('survey.form.nothingLeft'));
       // A toast would cover the title of the next part.

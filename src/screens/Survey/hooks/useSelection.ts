@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
-import type { PartSummary } from '@/domain/findings';
+import type { PartOutline } from '@/domain/findings';
 
 export interface Selection {
-  includes(part: PartSummary): boolean;
+  includes(part: PartOutline): boolean;
   /** Deselects `parts` when all of them are selected, and otherwise selects them. */
-  toggle(parts: PartSummary[]): void;
+  toggle(parts: PartOutline[]): void;
   clear(): void;
 }
 
-export function useSelection(getInitialParts: () => PartSummary[] = () => []): Selection {
+export function useSelection(getInitialParts: () => PartOutline[] = () => []): Selection {
   const [ids, setIds] = useState(() => new Set(getInitialParts().map((part) => part.id)));
 
-  function toggle(parts: PartSummary[]): void {
+  function toggle(parts: PartOutline[]): void {
     setIds((currentIds) => {
       const isEverySelected = parts.every((part) => currentIds.has(part.id));
       const nextIds = new Set(currentIds);

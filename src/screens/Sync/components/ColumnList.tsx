@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { VirtualList } from '@/components/shared/VirtualList';
 import { sizes, spacing } from '@/theme/theme';
 
 interface ColumnListProps<Item> extends Pick<
@@ -17,9 +18,8 @@ interface ColumnListProps<Item> extends Pick<
 export function ColumnList<Item>({ header, renderItem, ...listProps }: ColumnListProps<Item>) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottom + spacing.xl }}
       ListHeaderComponent={<View style={[styles.column, styles.header]}>{header}</View>}
       renderItem={({ item }) => <View style={styles.column}>{renderItem(item)}</View>}
