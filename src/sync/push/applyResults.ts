@@ -10,6 +10,7 @@ import { listDependencies } from '@/repositories/replica/enqueue';
 import {
   applyChanges,
   applyServerDeletion,
+  confirmRow,
   isRemoval,
   refreshRow,
 } from '@/repositories/replica/localView';
@@ -94,6 +95,9 @@ function applySuccess(
     successor.baseVersion = version;
     saveChange(context, successor);
   }
+
+  const isOnlyUpdate = change.op === 'update' && successors.length === 0 && !result.record;
+  if (isOnlyUpdate && confirmRow(context, change, version)) return;
 
   const base = getBaseRecord(database, change);
   // A parent that was restored for its child's sake arrives with the pull.
