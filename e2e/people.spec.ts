@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Account } from '../dev/server/Provisioner';
 import { seedDrawings } from '../dev/server/demo/drawings';
 import type { RealServer } from '../test/realServer';
-import { seedProject } from '../test/seedProject';
+import { seedPartnerProject, seedProject } from '../test/seedProject';
 import { generateCredentials } from '../test/TestCompany';
 import type { Device } from './support/Device';
 import { fillField, pressRow, readMailedCode } from './support/people';
@@ -89,11 +89,7 @@ test('an unassigned partner’s device purges the project and its files', async 
   page,
 }) => {
   const { api } = company.admin;
-  const partner = await company.addPartner();
-  const { project } = await seedProject(api, {
-    project: { partnerCompanyIds: [partner.user.companyId] },
-    parts: [{}],
-  });
+  const { partner, project } = await seedPartnerProject(company);
   await seedDrawings(api, project.id, 1);
   await device.signIn(partner);
   await device.openProject(project.name, 'Map');

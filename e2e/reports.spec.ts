@@ -11,7 +11,7 @@ import { buildFields } from '../test/factories';
 import { buildCompleteForm } from '../test/reports/governmentFields';
 import { countColoredPixels } from '../test/reports/countColoredPixels';
 import { getImageBytes, getSheet, listRows } from '../test/reports/sheetContent';
-import { seedProject } from '../test/seedProject';
+import { seedPartnerProject, seedProject } from '../test/seedProject';
 import { expect, test } from './support/test';
 
 const BYTE_ORDER_MARK = Buffer.from([0xef, 0xbb, 0xbf]);
@@ -110,11 +110,8 @@ test('acceptance 12: an owner surveyor sees a partner’s upload with its upload
   openDevice,
   t,
 }) => {
-  const partner = await company.addPartner();
+  const { partner, project } = await seedPartnerProject(company);
   const surveyor = await company.addSurveyor();
-  const { project } = await seedProject(company.admin.api, {
-    project: { partnerCompanyIds: [partner.user.companyId] },
-  });
   const upload = {
     name: '分析結果.txt',
     mime: 'text/plain',

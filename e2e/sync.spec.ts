@@ -1,4 +1,4 @@
-import { seedProject } from '../test/seedProject';
+import { seedPartnerProject, seedProject } from '../test/seedProject';
 import { openFirstPart, openPart } from './support/media';
 import { getSyncBar, savePartSurvey } from './support/sync';
 import { expect, test } from './support/test';
@@ -51,11 +51,7 @@ test('a partner who is unassigned while offline can share the day’s work', asy
   t,
 }) => {
   const { api } = company.admin;
-  const partner = await company.addPartner();
-  const { project } = await seedProject(api, {
-    project: { partnerCompanyIds: [partner.user.companyId] },
-    parts: [{}],
-  });
+  const { partner, project } = await seedPartnerProject(company);
   await openFirstPart(device, t, partner, project);
   await device.goOffline();
   await savePartSurvey(device, t, { judgement: 'pendingAnalysis', sampleId: '試料-7' });

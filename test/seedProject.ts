@@ -2,7 +2,9 @@ import type { Client, EditableFields, Part, Project } from '@/domain/entities';
 import { ORDER_GAP } from '@/domain/planOrder';
 
 import type { ApiSession } from '../dev/server/ApiSession';
+import type { Account } from '../dev/server/Provisioner';
 import { buildFields } from './factories';
+import type { TestCompany } from './TestCompany';
 
 export interface ProjectSeed {
   project?: Partial<EditableFields<'project'>>;
@@ -43,4 +45,13 @@ export async function seedProject(api: ApiSession, seed: ProjectSeed = {}): Prom
     buildFields('project', { clientId: client.id, ...seed.project }),
   );
   return { client, project, parts: await seedParts(api, project.id, seed.parts ?? []) };
+}
+
+/** Creates a partner, and a project of one part that is assigned to the partner's company. */
+export async function seedPartnerProject(
+  company: TestCompany,
+): Promise<SeededProject & { partner: Account }> {
+  const partner = await company.addPartner();
+  const project = { partnerCompanyIds: [partner.user.companyId] };
+  return { ...(await seedProject(company.admin.api, { project, parts: [{}] })), partner };
 }
