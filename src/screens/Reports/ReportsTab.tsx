@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { isCompanyMember } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
-import { useIsTablet } from '@/hooks/useIsTablet';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { usePartOutlines } from '@/hooks/usePartOutlines';
 import type { ProjectTabProps } from '@/navigation/ProjectTabs';
@@ -25,7 +25,7 @@ export function ReportsTab({ project }: ProjectTabProps) {
 }
 
 function MemberReports({ project }: ProjectTabProps) {
-  const isTablet = useIsTablet();
+  const isWide = useIsWide();
   const parts = usePartOutlines(project.id);
   const counts = useLiveQuery(
     ['part', 'plot'],
@@ -33,13 +33,13 @@ function MemberReports({ project }: ProjectTabProps) {
     [project.id],
   );
   return (
-    <ScrollColumn contentStyle={isTablet && styles.fullWidth}>
+    <ScrollColumn contentStyle={isWide && styles.fullWidth}>
       <OpenPartsNotice projectId={project.id} counts={counts} />
-      <View style={isTablet ? styles.panes : styles.stack}>
-        <View style={isTablet && styles.createPane}>
+      <View style={isWide ? styles.panes : styles.stack}>
+        <View style={isWide && styles.createPane}>
           <CreateSection project={project} parts={parts} />
         </View>
-        <View style={isTablet && styles.exchangePane}>
+        <View style={isWide && styles.exchangePane}>
           <ExchangeSection project={project} />
         </View>
       </View>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { BELOW_HEADER_TOASTER_ID } from '@/components/shared/Toasts';
 import type { FindingChange } from '@/domain/findings';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
@@ -31,6 +32,7 @@ export function useBulkEdit(onSaved: () => void): BulkEdit {
     const skippedCount = revisions.length - restoredCount;
     setRevisions([]);
     toast.success(t('survey.bulk.undone', { count: restoredCount }), {
+      toasterId: skippedCount > 0 ? BELOW_HEADER_TOASTER_ID : undefined,
       description:
         skippedCount > 0 ? t('survey.bulk.undoSkipped', { count: skippedCount }) : undefined,
     });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { BELOW_HEADER_TOASTER_ID } from '@/components/shared/Toasts';
 import type { Part } from '@/domain/entities';
 import { findNextUnsurveyedPart } from '@/domain/findings';
 import { getPartSurveyValues, partSurveySchema } from '@/domain/partSurveyForm';
@@ -41,10 +42,12 @@ export function usePartSurvey(opened: OpenedPart, { onOpenPart, onFinished }: Pa
 
   function finish({ partNumber }: Part, description?: string): void {
     Keyboard.dismiss();
-    toast.success(t('survey.form.saved', { partNumber }), {
-      description,
-      duration: description ? undefined : SAVED_TOAST_DURATION_MS,
-    });
+    toast.success(
+      t('survey.form.saved', { partNumber }),
+      description
+        ? { description, toasterId: BELOW_HEADER_TOASTER_ID }
+        : { duration: SAVED_TOAST_DURATION_MS },
+    );
     onFinished?.();
   }
 
