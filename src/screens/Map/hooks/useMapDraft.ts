@@ -61,7 +61,7 @@ export function useMapDraft(drawing: Drawing) {
   });
 
   /** Writes the shapes of `draft` once, before the editor closes. Returns false when nothing was written. */
-  function commit(draft: MapDraft): boolean {
+  function commitDraft(draft: MapDraft): boolean {
     if (isSaved.current) return false;
     try {
       runTransaction(context, () => {
@@ -83,6 +83,6 @@ export function useMapDraft(drawing: Drawing) {
     pushDraft: (draft: MapDraft) => storeHistory(pushState(history, draft)),
     undo: () => storeHistory(undoState(history)),
     redo: () => storeHistory(redoState(history)),
-    commit,
+    commitDraft,
   };
 }

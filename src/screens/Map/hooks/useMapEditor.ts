@@ -35,7 +35,7 @@ export function useMapEditor(drawing: Drawing, initialPartId: string | undefined
   const { projectId } = drawing;
   const { markers, savedShapes } = useMapContent(drawing);
   const parts = usePartOutlines(projectId);
-  const { draft, pushDraft, commit, ...history } = useMapDraft(drawing);
+  const { draft, pushDraft, commitDraft, ...history } = useMapDraft(drawing);
   const [chosenTool, setChosenTool] = useState<Tool>(
     initialPartId || savedShapes.length === 0 ? 'impact' : 'select',
   );
@@ -153,7 +153,7 @@ export function useMapEditor(drawing: Drawing, initialPartId: string | undefined
       setImpact(part, part?.level ?? style.level ?? preset.level),
     save(): void {
       const closedDraft = closeOutline();
-      if (!closedDraft || !commit(closedDraft)) return;
+      if (!closedDraft || !commitDraft(closedDraft)) return;
       toast.success(t('form.saved'));
       navigation.goBack();
     },
