@@ -10,6 +10,9 @@ export interface Marker {
   part: PartOutline;
 }
 
+/** Which drawing shows which part, without the position. */
+export type PlotLink = Pick<Plot, 'partId' | 'drawingId'>;
+
 export function getPlotPoint({ x, y }: Plot): Point {
   return [x, y];
 }
@@ -38,7 +41,7 @@ export function findTouchedMarker(
 export function chooseDrawing(
   part: PartOutline,
   drawings: Drawing[],
-  plots: Plot[],
+  plots: PlotLink[],
   openDrawing: Drawing,
 ): Drawing {
   const candidates = [openDrawing, ...drawings];

@@ -1,12 +1,29 @@
-import { and, count, eq, isNull } from 'drizzle-orm';
+import { and, count, eq, isNull, sql } from 'drizzle-orm';
 
+import { prepareBulkSelect } from '@/db/bulkSelect';
 import type { Database } from '@/db/database';
 import { parts, plots } from '@/db/schema';
+import { cacheStatements } from '@/db/statements';
 import type { Drawing, Plot, Point } from '@/domain/entities';
 import type { PartOutline } from '@/domain/findings';
+import type { PlotLink } from '@/domain/plotting';
 
 import type { RepositoryContext } from './context';
 import { createRecord } from './records';
+
+const getLinkSelect = cacheStatements((database) =>
+  prepareBulkSelect<PlotLink>(
+    database,
+    plots,
+    { partId: plots.partId, drawingId: plots.drawingId },
+    eq(plots.projectId, sql.placeholder('projectId')),
+  ),
+);
+
+/** The order is unspecified. */
+export function listPlotLinks(database: Database, projectId: string): PlotLink[] {
+  return getLinkSelect(database).all({ projectId });
+}
 
 export function listDrawingPlots(database: Database, drawingId: string): Plot[] {
   return database

@@ -7,14 +7,15 @@ import { ListRow } from '@/components/shared/ListRow';
 import { Sheet } from '@/components/shared/overlay/Sheet';
 import { Text } from '@/components/shared/Text';
 import { Touchable } from '@/components/shared/Touchable';
-import type { Drawing, Plot } from '@/domain/entities';
+import type { Drawing } from '@/domain/entities';
 import { isSameFloor } from '@/domain/floors';
+import type { PlotLink } from '@/domain/plotting';
 import { useIsTablet } from '@/hooks/useIsTablet';
 import { colors, radius, sizes, spacing } from '@/theme/theme';
 
 interface DrawingPickerProps {
   drawings: Drawing[];
-  plots: Plot[];
+  plots: PlotLink[];
   value: Drawing;
   onChange(drawing: Drawing): void;
 }

@@ -19,13 +19,9 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { usePartOutlines } from '@/hooks/usePartOutlines';
-import { createPlot } from '@/repositories/plots';
-import {
-  createRecord,
-  deleteRecord,
-  listProjectRecords,
-  updateRecord,
-} from '@/repositories/records';
+import { useRecord } from '@/hooks/useRecord';
+import { createPlot, listDrawingPlots, listPlotLinks } from '@/repositories/plots';
+import { createRecord, deleteRecord, updateRecord } from '@/repositories/records';
 
 export interface PlotSessionOptions {
   projectId: string;
@@ -50,13 +46,10 @@ export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionO
   const { t } = useTranslation();
   const { context } = useAccount();
   const parts = usePartOutlines(projectId);
-  const plots = useLiveQuery(
-    ['plot'],
-    (database) => listProjectRecords(database, 'plot', projectId),
-    [projectId],
-  );
+  const plots = useLiveQuery(['plot'], (database) => listPlotLinks(database, projectId), [
+    projectId,
+  ]);
   const partById = indexParts(parts);
-  const markers = buildMarkers(plots, partById);
   const plottedPartIds = new Set(plots.map(({ partId }) => partId));
   const unplottedParts = parts.filter(({ id }) => !plottedPartIds.has(id));
 
@@ -66,7 +59,7 @@ export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionO
 
   function getPartView(part: PartOutline, openDrawing: Drawing): PlotView {
     const drawingId = chooseDrawing(part, drawings, plots, openDrawing).id;
-    const drawingMarkers = markers.filter(({ plot }) => plot.drawingId === drawingId);
+    const drawingMarkers = buildMarkers(listDrawingPlots(context.database, drawingId), partById);
     return { drawingId, partId: part.id, focusPoint: findFocusPoint(part, drawingMarkers) };
   }
 
@@ -82,7 +75,8 @@ export function usePlotSession({ projectId, drawings, ...initial }: PlotSessionO
   const [isAutoAdvancing, setIsAutoAdvancing] = useState(initial.partId === undefined);
   const drawing = getDrawing(view.drawingId);
   const currentPart = view.partId ? partById.get(view.partId) : undefined;
-  const placedMarker = markers.find(({ plot }) => plot.id === view.placedPlotId);
+  const placedPlot = useRecord('plot', view.placedPlotId);
+  const [placedMarker] = placedPlot ? buildMarkers([placedPlot], partById) : [];
 
   /** While auto-advancing, a change of floor continues with a part of that floor. */
   function selectDrawing({ id, floor }: Drawing): void {
