@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `trailing` moves below the text when it would leave the text less than this width. */
+/** In a row with an icon, `trailing` moves below the text if it would leave less than this width. */
 const MIN_TEXT_WIDTH = 120;
 
 interface ListRowProps {
@@ -44,7 +44,8 @@ export function ListRow({
 }: ListRowProps) {
   const isButton = role === 'button';
   const hasChevron = onPress && isButton && !actions && !trailing;
-  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
+  const fontScale = useFontScale();
+  const minTextWidth = icon ? MIN_TEXT_WIDTH * fontScale : 0;
   const content = (
     <>
       {role === 'checkbox' && <CheckMark isChecked={isSelected} />}
