@@ -19,11 +19,6 @@ const getStatements = cacheStatements((database) => ({
     .from(baseRecords)
     .where(matchRecordKey(baseRecords))
     .prepare(),
-  selectVersion: database
-    .select({ version: sql<number>`json_extract(${baseRecords.record}, '$.version')` })
-    .from(baseRecords)
-    .where(matchRecordKey(baseRecords))
-    .prepare(),
   selectAll: database.select().from(baseRecords).prepare(),
   selectKeys: database
     .select({ entity: baseRecords.entity, entityId: baseRecords.entityId })
@@ -45,11 +40,6 @@ const getStatements = cacheStatements((database) => ({
 
 export function getBaseRecord(database: Database, key: RecordKey): BaseRecord | undefined {
   return getStatements(database).select.get({ entity: key.entity, entityId: key.entityId });
-}
-
-export function getBaseVersion(database: Database, key: RecordKey): number | undefined {
-  const { selectVersion } = getStatements(database);
-  return selectVersion.get({ entity: key.entity, entityId: key.entityId })?.version;
 }
 
 export function listBaseRecords(database: Database): (RecordKey & BaseRecord)[] {

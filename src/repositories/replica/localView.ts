@@ -10,13 +10,12 @@ import type { RepositoryContext } from '../context';
 import {
   deleteBaseRecord,
   getBaseRecord,
-  getBaseVersion,
   listBaseChildKeys,
   saveBaseRecord,
   type BaseRecord,
 } from './baseRecords';
 import { listRecordChanges } from './queue';
-import { deleteRow, getRow, listChildKeys, writeRow, writeRowVersion } from './rows';
+import { deleteRow, getRow, listChildKeys, writeRow } from './rows';
 
 /** Deleting a project archives it, so its row stays. */
 export function isRemoval(change: Pick<PendingChange, 'entity' | 'op'>): boolean {
@@ -91,22 +90,6 @@ export function refreshRow(
 
   if (isHidden || changes.length > 0) saveBaseRecord(database, key.entity, base);
   else deleteBaseRecord(database, key);
-}
-
-/**
- * A faster `refreshRow` for a record whose only change, an update, the server stored as `version`.
- * The row already shows that state, unless it is hidden or its base has moved on. In those cases
- * nothing is written and the result is false.
- */
-export function confirmRow(
-  context: RepositoryContext,
-  update: PendingChange,
-  version: number,
-): boolean {
-  if (getBaseVersion(context.database, update) !== update.baseVersion) return false;
-  if (!writeRowVersion(context, update, version)) return false;
-  deleteBaseRecord(context.database, update);
-  return true;
 }
 
 /** Rebuilds the rows of a record and its children, after its delete was queued or withdrawn. */

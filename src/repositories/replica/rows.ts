@@ -30,12 +30,6 @@ function prepareEntityStatements(database: Database, entity: EntityName) {
       return select;
     },
     upsert: prepareUpsert(database, table, [idColumn]),
-    updateVersion: database
-      .update(table)
-      .set({ version: sql`${sql.placeholder('version')}` })
-      .where(eq(idColumn, sql.placeholder('id')))
-      .returning({ id: idColumn })
-      .prepare(),
     delete: database
       .delete(table)
       .where(eq(idColumn, sql.placeholder('id')))
@@ -79,7 +73,7 @@ export function isLinked(database: Database, target: RecordKey): boolean {
   );
 }
 
-function markRowChanged(context: RepositoryContext, entity: EntityName, id: string): void {
+export function markRowChanged(context: RepositoryContext, entity: EntityName, id: string): void {
   if (entity === 'part') markPartStale(context.database, id);
   context.transactions.markChanged(entity);
 }
@@ -91,18 +85,6 @@ export function writeRow(
 ): void {
   getStatements(context.database, entity).upsert.run(record);
   markRowChanged(context, entity, record.id);
-}
-
-/** Returns false when the record has no row. */
-export function writeRowVersion(
-  context: RepositoryContext,
-  { entity, entityId }: RecordKey,
-  version: number,
-): boolean {
-  const { updateVersion } = getStatements(context.database, entity);
-  const hasRow = updateVersion.all({ id: entityId, version }).length > 0;
-  if (hasRow) markRowChanged(context, entity, entityId);
-  return hasRow;
 }
 
 export function deleteRow(context: RepositoryContext, { entity, entityId }: RecordKey): void {

@@ -6,11 +6,11 @@ import { groupBy } from '@/domain/groupBy';
 import type { RepositoryContext } from '@/repositories/context';
 import { releaseUploads } from '@/repositories/localFiles';
 import { getBaseRecord, saveBaseRecord } from '@/repositories/replica/baseRecords';
+import { confirmUpdates } from '@/repositories/replica/confirmUpdates';
 import { listDependencies } from '@/repositories/replica/enqueue';
 import {
   applyChanges,
   applyServerDeletion,
-  confirmRow,
   isRemoval,
   refreshRow,
 } from '@/repositories/replica/localView';
@@ -71,14 +71,21 @@ function applySuccesses(context: RepositoryContext, applied: ChangeResult[]): vo
     applied.map(({ change }) => change),
   );
   const changesByRecord = groupBy(listChanges(context.database), formatRecordKey);
+  const lastUpdates = applied
+    .filter(({ change, result }) => change.op === 'update' && !result.record)
+    .map(({ change }) => change)
+    .filter((change) => !changesByRecord.has(formatRecordKey(change)));
+  const confirmedKeys = confirmUpdates(context, lastUpdates);
   for (const changeResult of applied) {
-    const successors = changesByRecord.get(formatRecordKey(changeResult.change)) ?? [];
-    applySuccess(context, changeResult, successors);
+    const key = formatRecordKey(changeResult.change);
+    const successors = changesByRecord.get(key) ?? [];
+    recordSuccess(context, changeResult, successors);
+    if (!confirmedKeys.has(key)) refreshAppliedRow(context, changeResult, successors);
   }
 }
 
 /** `successors` are the record's remaining changes, oldest first. */
-function applySuccess(
+function recordSuccess(
   context: RepositoryContext,
   { change, result }: ChangeResult,
   successors: PendingChange[],
@@ -95,10 +102,15 @@ function applySuccess(
     successor.baseVersion = version;
     saveChange(context, successor);
   }
+}
 
-  const isOnlyUpdate = change.op === 'update' && successors.length === 0 && !result.record;
-  if (isOnlyUpdate && confirmRow(context, change, version)) return;
-
+function refreshAppliedRow(
+  context: RepositoryContext,
+  { change, result }: ChangeResult,
+  successors: PendingChange[],
+): void {
+  const { database } = context;
+  const version = result.version ?? change.baseVersion;
   const base = getBaseRecord(database, change);
   // A parent that was restored for its child's sake arrives with the pull.
   if (!base) return;

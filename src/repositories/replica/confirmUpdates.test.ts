@@ -4,7 +4,7 @@ import { createTestContext } from '../../../test/createTestContext';
 import { buildRecord } from '../../../test/factories';
 import { deleteRecord, getRecord, runTransaction, updateRecord } from '../records';
 import { getBaseRecord, saveBaseRecord } from './baseRecords';
-import { confirmRow } from './localView';
+import { confirmUpdates } from './confirmUpdates';
 import { listChanges } from './queue';
 import { writeRow } from './rows';
 
@@ -19,7 +19,7 @@ async function createMovedPlot() {
   });
   updateRecord(context, 'plot', plot, { x: 0.75 });
   const update = listChanges(context.database)[0]!;
-  const confirmUpdate = () => runTransaction(context, () => confirmRow(context, update, 2));
+  const confirmUpdate = () => runTransaction(context, () => confirmUpdates(context, [update]));
   return { context, part, plot, update, confirmUpdate };
 }
 
@@ -37,7 +37,7 @@ test('an update is not confirmed over a newer base', async () => {
   const record: SyncedRecord = { ...plot, version: 3 };
   saveBaseRecord(context.database, 'plot', { record, isDeleted: false });
 
-  expect(confirmUpdate()).toBe(false);
+  expect(confirmUpdate()).toEqual(new Set());
 });
 
 test('an update of a hidden row keeps its base', async () => {

@@ -1,0 +1,58 @@
+/** A bulk form of `refreshRow` for the usual result of a push. Needs an open transaction. */
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+
+import { getColumn, getDefinition } from '@/db/registry';
+import { baseRecords } from '@/db/schema';
+import { formatRecordKey, type PendingChange } from '@/domain/changes';
+import type { EntityName } from '@/domain/entities';
+import { groupBy } from '@/domain/groupBy';
+
+import type { RepositoryContext } from '../context';
+import { markRowChanged } from './rows';
+
+function selectIds(ids: string[]): SQL {
+  return sql`(select value from json_each(${JSON.stringify(ids)}))`;
+}
+
+/** Returns the ids of the rows that were confirmed. */
+function confirmRows(context: RepositoryContext, entity: EntityName, ids: string[]): string[] {
+  const { database } = context;
+  const id = getColumn(entity, 'id');
+  const version = getColumn(entity, 'version');
+  const baseVersion = database
+    .select({ version: sql`json_extract(${baseRecords.record}, '$.version')` })
+    .from(baseRecords)
+    .where(and(eq(baseRecords.entity, entity), eq(baseRecords.entityId, id)));
+  const confirmedIds = database
+    .update(getDefinition(entity).table)
+    .set({ version: sql`${version} + 1` })
+    .where(and(inArray(id, selectIds(ids)), eq(version, baseVersion)))
+    .returning({ id: sql<string>`${id}` })
+    .all()
+    .map((row) => row.id);
+  database
+    .delete(baseRecords)
+    .where(
+      and(eq(baseRecords.entity, entity), inArray(baseRecords.entityId, selectIds(confirmedIds))),
+    )
+    .run();
+  confirmedIds.forEach((confirmedId) => markRowChanged(context, entity, confirmedId));
+  return confirmedIds;
+}
+
+/**
+ * Takes applied `updates` whose records have no other change. Their rows already show the server's
+ * state, and need only the next version. A row that is hidden, or whose base has moved on, is left
+ * as it is. Returns the `formatRecordKey` strings of the other rows.
+ */
+export function confirmUpdates(context: RepositoryContext, updates: PendingChange[]): Set<string> {
+  return new Set(
+    [...groupBy(updates, ({ entity }) => entity)].flatMap(([entity, entityUpdates]) =>
+      confirmRows(
+        context,
+        entity,
+        entityUpdates.map(({ entityId }) => entityId),
+      ).map((entityId) => formatRecordKey({ entity, entityId })),
+    ),
+  );
+}
