@@ -7,7 +7,7 @@ export const exchange: Translation<typeof source> = {
   emptyTitle: 'ファイルはまだありません',
   emptyMessage: '報告書や分析結果をアップロードすると、案件の関係者と共有できます。',
   emptyArchivedMessage: 'この案件で共有されたファイルはありません。',
-  offlineNotice: 'アップロードとダウンロードには通信が必要です。',
+  offlineNotice: 'ファイルの送受信には通信が必要です。',
   version: '第{{version}}版',
   sending: '送信中',
   otherUploader: '他社の担当者',

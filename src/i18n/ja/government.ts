@@ -51,7 +51,7 @@ export const government: Translation<typeof source> = {
     endBeforeStart: '開始日以降の日付を選んでください。',
   },
   readyTitle: '出力できます',
-  readyMessage_other: '石綿あり・みなし含有の{{count, number}}部位をCSVに出力します。',
+  readyMessage_other: '石綿あり・みなし含有の{{count, number}}部位を出力します。',
   noRowsTitle: '出力する部位がありません',
   noRowsMessage: '石綿あり・みなし含有の部位がないため、CSVは見出し行のみになります。',
   undeterminedTitle: '調査が未完了です',

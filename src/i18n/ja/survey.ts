@@ -25,7 +25,7 @@ export const survey: Translation<typeof source> = {
   openPlan: '計画を開く',
   choosePartTitle: '部位を選択',
   choosePartMessage: '一覧の部位をタップすると、ここで調査結果を入力できます。',
-  readOnly: 'この案件はアーカイブ済みのため、変更できません。',
+  readOnly: 'アーカイブ済みのため変更できません。',
   form: {
     photos: '写真',
     plot: 'プロット',
