@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 
 import type { CalendarDate, Instant } from '@/domain/entities';
 
-/** `uri` names a short-lived copy in the cache. The caller copies it at once, then removes it. */
+/** `uri` is short-lived. The caller copies the file at once, then calls `removeCacheFile`. */
 export interface PickedFile {
   uri: string;
   name: string;

@@ -57,6 +57,15 @@ test('removeCacheFile deletes the file at a URI', async () => {
   expect(cacheFile.exists).toBe(false);
 });
 
+test('removeCacheFile keeps the document of a content provider', async () => {
+  const document = new File('content://com.android.providers.downloads.documents/document/1');
+  document.create({ intermediates: true });
+
+  await fileStore.removeCacheFile(document.uri);
+
+  expect(document.exists).toBe(true);
+});
+
 test('a copy outlives its source in the cache', async () => {
   const pickedFile = new File(Paths.cache, 'picked.pdf');
   pickedFile.write(BYTES);

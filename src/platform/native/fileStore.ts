@@ -65,6 +65,8 @@ export const fileStore: FileStore = {
   },
 
   async removeCacheFile(uri) {
+    // Android's photo picker does not copy a file of unknown type. Its URI names the user's original.
+    if (uri.startsWith('content:')) return;
     const file = new File(uri);
     if (file.exists) file.delete();
   },
