@@ -3,7 +3,13 @@ import type { PlanColumn } from './planColumns';
 /** Why a whole file cannot be imported. */
 export interface PlanFailure {
   code:
-    'unreadable' | 'tooLarge' | 'unclosedQuote' | 'missingColumns' | 'repeatedColumn' | 'noRows';
+    | 'unreadable'
+    | 'tooLarge'
+    | 'unknownEncoding'
+    | 'unclosedQuote'
+    | 'missingColumns'
+    | 'repeatedColumn'
+    | 'noRows';
   rowNumber?: number;
   columns?: PlanColumn[];
 }

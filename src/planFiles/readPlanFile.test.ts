@@ -124,6 +124,15 @@ test.each([
   await expect(readCsv(text)).rejects.toMatchObject({ failure });
 });
 
+test.each([
+  ['UTF-16 without a byte order mark', Buffer.from(PLAN_CSV, 'utf16le')],
+  ['UTF-8 with a NUL byte', Buffer.from(PLAN_CSV.replace('Office', 'Off\0ice'))],
+])('%s is rejected for its encoding', async (_variant, bytes) => {
+  await expect(readPlanFile('plan.csv', bytes)).rejects.toMatchObject({
+    failure: { code: 'unknownEncoding' },
+  });
+});
+
 test('a damaged workbook is rejected', async () => {
   const bytes = readFileSync(getFixturePath('plan-merged-cells.xlsx')).subarray(0, 500);
 

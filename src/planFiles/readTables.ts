@@ -24,7 +24,14 @@ function findDelimiter(text: string): string | undefined {
   return DELIMITERS[columnCounts.indexOf(Math.max(...columnCounts))];
 }
 
+function hasUtf16ByteOrderMark([first, second]: Uint8Array): boolean {
+  return (first === 0xff && second === 0xfe) || (first === 0xfe && second === 0xff);
+}
+
 function readCsv(bytes: Uint8Array): Table {
+  // The decoder takes any file with a NUL byte for UTF-16, and needs the mark for its byte order.
+  if (bytes.includes(0) && !hasUtf16ByteOrderMark(bytes))
+    throw new PlanFileError({ code: 'unknownEncoding' });
   const decodedText = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
   // The parser assumes one kind of line break, and would join rows that end in another.
   const text = decodedText.replace(/\r\n?/g, '\n').trimEnd();

@@ -96,6 +96,8 @@ export const plan = {
       unreadable:
         'This file is damaged, password-protected or in the old .xls format. Save it as .xlsx or CSV and try again.',
       tooLarge: 'This file is larger than 10 MB. Remove its pictures or save it as CSV.',
+      unknownEncoding:
+        'This file is not text, or its character encoding cannot be read. Save it as CSV UTF-8 or .xlsx and try again.',
       unclosedQuote: 'Row {{rowNumber}} has a quotation mark that is not closed properly.',
       missingColumns: 'The header row lacks these columns: {{columns}}.',
       repeatedColumn: 'More than one column could be {{columns}}. Rename or remove the others.',

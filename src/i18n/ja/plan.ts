@@ -89,6 +89,8 @@ export const plan: Translation<typeof source> = {
       unreadable:
         'ファイルが壊れているか、パスワード付き、または古い形式（.xls）です。.xlsxまたはCSVで保存し直してください。',
       tooLarge: 'ファイルが10MBを超えています。画像を除くか、CSVで保存してください。',
+      unknownEncoding:
+        'テキストファイルではないか、文字コードを読み取れません。CSV UTF-8または.xlsxで保存し直してください。',
       unclosedQuote: '{{rowNumber}}行目の引用符（"）が正しく閉じられていません。',
       missingColumns: '見出し行に次の列がありません：{{columns}}',
       repeatedColumn:
