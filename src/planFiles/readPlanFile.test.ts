@@ -124,13 +124,21 @@ test.each([
   await expect(readCsv(text)).rejects.toMatchObject({ failure });
 });
 
-test.each([
-  ['UTF-16 without a byte order mark', Buffer.from(PLAN_CSV, 'utf16le')],
-  ['UTF-8 with a NUL byte', Buffer.from(PLAN_CSV.replace('Office', 'Off\0ice'))],
-])('%s is rejected for its encoding', async (_variant, bytes) => {
+test('UTF-8 with a NUL byte is rejected for its encoding', async () => {
+  const bytes = Buffer.from(PLAN_CSV.replace('Office', 'Off\0ice'));
+
   await expect(readPlanFile('plan.csv', bytes)).rejects.toMatchObject({
     failure: { code: 'unknownEncoding' },
   });
+});
+
+test.each([
+  ['little-endian', Buffer.from(PLAN_CSV, 'utf16le')],
+  ['big-endian', Buffer.from(PLAN_CSV, 'utf16le').swap16()],
+])('%s UTF-16 needs no byte order mark', async (_byteOrder, bytes) => {
+  const plan = await readPlanFile('plan.csv', bytes);
+
+  expect(plan).toEqual(await readPlanFile('plan.csv', Buffer.from(PLAN_CSV)));
 });
 
 test('a damaged workbook is rejected', async () => {

@@ -15,27 +15,24 @@ export interface Table {
 
 const DELIMITERS = [',', '\t', ';', '|'];
 
-/** Returns the delimiter that yields the best header. The parser's own guess fails on title lines. */
+/** Returns the delimiter that yields the best header, if any. The parser's own guess fails on title lines. */
 function findDelimiter(text: string): string | undefined {
   const columnCounts = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(text, { delimiter, preview: MAX_HEADER_ROW_NUMBER });
     return Math.max(0, ...data.map((cells) => findColumnIndexes(cells).size));
   });
-  return DELIMITERS[columnCounts.indexOf(Math.max(...columnCounts))];
-}
-
-function hasUtf16ByteOrderMark([first, second]: Uint8Array): boolean {
-  return (first === 0xff && second === 0xfe) || (first === 0xfe && second === 0xff);
+  const highestCount = Math.max(...columnCounts);
+  return highestCount > 0 ? DELIMITERS[columnCounts.indexOf(highestCount)] : undefined;
 }
 
 function readCsv(bytes: Uint8Array): Table {
-  // The decoder takes any file with a NUL byte for UTF-16, and needs the mark for its byte order.
-  if (bytes.includes(0) && !hasUtf16ByteOrderMark(bytes))
-    throw new PlanFileError({ code: 'unknownEncoding' });
   const decodedText = Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
   // The parser assumes one kind of line break, and would join rows that end in another.
   const text = decodedText.replace(/\r\n?/g, '\n').trimEnd();
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: findDelimiter(text) });
+  const delimiter = findDelimiter(text);
+  // The decoder takes any file with a NUL byte for UTF-16, so a wrong guess leaves no header.
+  if (!delimiter && bytes.includes(0)) throw new PlanFileError({ code: 'unknownEncoding' });
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError)
     throw new PlanFileError({ code: 'unclosedQuote', rowNumber: (quoteError.row ?? 0) + 1 });
