@@ -75,7 +75,11 @@ export function Screen({ title, subtitle, isRoot, onTitlePress, actions, childre
           ) : (
             <View style={styles.titles}>{titles}</View>
           )}
-          {isTablet && <SyncBar style={[styles.tabletSyncBar, { width: syncBarWidth }]} />}
+          {isTablet && (
+            <View style={[styles.tabletSyncBar, { width: syncBarWidth }]}>
+              <SyncBar />
+            </View>
+          )}
           {actions}
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useSyncStatus } from '@/store/useSyncStatus';
@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 const HIT_SLOP = { top: spacing.sm, bottom: spacing.sm };
 
 /** Shows the connection and what is waiting. Its left part opens the details. */
-export const SyncBar = memo(function SyncBar({ style }: { style?: StyleProp<ViewStyle> }) {
+export const SyncBar = memo(function SyncBar() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync } = useAccount();
@@ -38,7 +38,7 @@ export const SyncBar = memo(function SyncBar({ style }: { style?: StyleProp<View
     conflictCount > 0 ? 'git-merge' : problem ? 'alert-circle' : isOnline ? 'cloud' : 'cloud-off';
 
   return (
-    <View style={[styles.bar, tone && { backgroundColor: tone.tint }, style]}>
+    <View style={[styles.bar, tone && { backgroundColor: tone.tint }]}>
       <Touchable
         aria-label={[connection, pending, problem].filter(Boolean).join(', ')}
         accessibilityHint={t('syncBar.openDetails')}
