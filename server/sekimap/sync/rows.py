@@ -1,13 +1,17 @@
-"""Bulk reads and writes that move rows as one JSON document instead of as ORM objects."""
+"""Bulk reads and writes of rows as dictionaries. A write sends its rows as one JSON document."""
 
 from collections.abc import Collection
 from functools import cache
 from typing import Any
 
-from pydantic_core import from_json, to_json
+from pydantic_core import to_json
 from sqlalchemy import (
     JSON,
+    Column,
     ColumnElement,
+    Date,
+    DateTime,
+    Select,
     Table,
     TableValuedAlias,
     Text,
@@ -44,12 +48,27 @@ def match_ids(column: Any, ids: Collection[str]) -> ColumnElement[bool]:
     return condition
 
 
+def select_json_value(column: Column[Any]) -> ColumnElement[Any]:
+    """Makes the driver return the value that the column has in a JSON document."""
+    if isinstance(column.type, Uuid):
+        return cast(column, Text)
+    if isinstance(column.type, ARRAY):
+        return cast(column, ARRAY(Text))
+    if isinstance(column.type, Date | DateTime):
+        return func.to_json(column).op("#>>", return_type=Text)(literal_column("'{}'"))
+    return column
+
+
+@cache
+def build_bulk_select(table: Table) -> Select[Any]:
+    return select(*map(select_json_value, table.columns))
+
+
 def read_rows(model: type[Base], *conditions: ColumnElement[bool]) -> list[Row]:
     table = model.__table__
-    document = cast(func.json_agg(table.table_valued()), Text)
-    query = select(document).select_from(table).where(*conditions)
-    rows: list[Row] = from_json(db.session.scalar(query) or "[]")
-    return rows
+    names = table.columns.keys()
+    result = db.session.connection().execute(build_bulk_select(table).where(*conditions))
+    return [dict(zip(names, values, strict=True)) for values in result]
 
 
 def build_row_source(table: Table) -> TableValuedAlias:
