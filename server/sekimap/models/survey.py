@@ -45,6 +45,8 @@ class Part(ProjectRecord):
         ),
     )
 
+    # The unique constraint's index serves lookups by project.
+    project_id: Mapped[IdColumn] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
     part_number: Mapped[int]
     order: Mapped[int] = mapped_column(BigInteger)
     floor: Mapped[ShortTextColumn]

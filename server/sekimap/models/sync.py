@@ -31,7 +31,8 @@ class AppliedChange(Base):
     __tablename__ = "applied_changes"
     __table_args__ = (build_enum_check("status", ChangeStatus),)
 
-    user_id: Mapped[IdColumn] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    # No foreign key: users are never deleted, and checking one for each change slows a push.
+    user_id: Mapped[IdColumn] = mapped_column(primary_key=True)
     change_id: Mapped[IdColumn] = mapped_column(primary_key=True)
     status: Mapped[ChangeStatus] = mapped_column(Text)
     version: Mapped[int | None]
