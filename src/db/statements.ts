@@ -58,3 +58,8 @@ export function matchRecordKey(table: {
     eq(table.entityId, sql.placeholder('entityId')),
   );
 }
+
+/** Matches the values of a JSON array, which is one parameter however many values it has. */
+export function matchJsonArray(column: SQLiteColumn, json: string | Placeholder): SQL {
+  return sql`${column} in (select value from json_each(${json}))`;
+}

@@ -1,18 +1,15 @@
 /** A bulk form of `refreshRow` for the usual result of a push. Needs an open transaction. */
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { getColumn, getDefinition } from '@/db/registry';
 import { baseRecords } from '@/db/schema';
+import { matchJsonArray } from '@/db/statements';
 import { formatRecordKey, type PendingChange } from '@/domain/changes';
 import type { EntityName } from '@/domain/entities';
 import { groupBy } from '@/domain/groupBy';
 
 import type { RepositoryContext } from '../context';
 import { markRowChanged } from './rows';
-
-function selectIds(ids: string[]): SQL {
-  return sql`(select value from json_each(${JSON.stringify(ids)}))`;
-}
 
 /** Returns the ids of the rows that were confirmed. */
 function confirmRows(context: RepositoryContext, entity: EntityName, ids: string[]): string[] {
@@ -26,14 +23,17 @@ function confirmRows(context: RepositoryContext, entity: EntityName, ids: string
   const confirmedIds = database
     .update(getDefinition(entity).table)
     .set({ version: sql`${version} + 1` })
-    .where(and(inArray(id, selectIds(ids)), eq(version, baseVersion)))
+    .where(and(matchJsonArray(id, JSON.stringify(ids)), eq(version, baseVersion)))
     .returning({ id: sql<string>`${id}` })
     .all()
     .map((row) => row.id);
   database
     .delete(baseRecords)
     .where(
-      and(eq(baseRecords.entity, entity), inArray(baseRecords.entityId, selectIds(confirmedIds))),
+      and(
+        eq(baseRecords.entity, entity),
+        matchJsonArray(baseRecords.entityId, JSON.stringify(confirmedIds)),
+      ),
     )
     .run();
   confirmedIds.forEach((confirmedId) => markRowChanged(context, entity, confirmedId));

@@ -4,7 +4,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { prepareBulkSelect } from '@/db/bulkSelect';
 import type { Database } from '@/db/database';
 import { pendingChanges } from '@/db/schema';
-import { cacheStatements, matchRecordKey, prepareUpsert } from '@/db/statements';
+import { cacheStatements, matchJsonArray, matchRecordKey, prepareUpsert } from '@/db/statements';
 import { formatRecordKey, type PendingChange, type RecordKey } from '@/domain/changes';
 import { groupBy } from '@/domain/groupBy';
 
@@ -13,7 +13,7 @@ import type { RepositoryContext } from '../context';
 const getStatements = cacheStatements((database) => {
   const columns = getTableColumns(pendingChanges);
   const select = () => database.select(columns).from(pendingChanges);
-  const isInSequences = sql`${pendingChanges.sequence} in (select value from json_each(${sql.placeholder('sequences')}))`;
+  const isInSequences = matchJsonArray(pendingChanges.sequence, sql.placeholder('sequences'));
   return {
     selectAll: prepareBulkSelect<PendingChange>(database, pendingChanges, columns, undefined),
     selectByRecord: select()

@@ -77,21 +77,23 @@ function applySuccesses(context: RepositoryContext, applied: ChangeResult[]): vo
     .filter((change) => !changesByRecord.has(formatRecordKey(change)));
   const confirmedKeys = confirmUpdates(context, lastUpdates);
   for (const changeResult of applied) {
-    const key = formatRecordKey(changeResult.change);
+    const { change, result } = changeResult;
+    const key = formatRecordKey(change);
     const successors = changesByRecord.get(key) ?? [];
-    recordSuccess(context, changeResult, successors);
-    if (!confirmedKeys.has(key)) refreshAppliedRow(context, changeResult, successors);
+    const version = result.version ?? change.baseVersion;
+    recordSuccess(context, change, version, successors);
+    if (!confirmedKeys.has(key)) refreshAppliedRow(context, changeResult, version, successors);
   }
 }
 
 /** `successors` are the record's remaining changes, oldest first. */
 function recordSuccess(
   context: RepositoryContext,
-  { change, result }: ChangeResult,
+  change: PendingChange,
+  version: number,
   successors: PendingChange[],
 ): void {
   const { database } = context;
-  const version = result.version ?? change.baseVersion;
   // The server checks no version for a bare restore or a repeated delete, so others may have written.
   const isDirectSuccessor = change.op === 'create' || version === change.baseVersion + 1;
   addOwnVersion(database, change, isDirectSuccessor ? change.baseVersion : version, version);
@@ -107,10 +109,10 @@ function recordSuccess(
 function refreshAppliedRow(
   context: RepositoryContext,
   { change, result }: ChangeResult,
+  version: number,
   successors: PendingChange[],
 ): void {
   const { database } = context;
-  const version = result.version ?? change.baseVersion;
   const base = getBaseRecord(database, change);
   // A parent that was restored for its child's sake arrives with the pull.
   if (!base) return;
