@@ -217,6 +217,24 @@ test('a failed upload can be retried from the part', async () => {
   expect(await screen.findByRole('button', { name: 'Photo 1, Uploaded' })).toBeOnTheScreen();
 });
 
+test('a screen reader finds the shot under review', async () => {
+  await renderCamera();
+
+  await press('Take photo');
+
+  expect(await screen.findByRole('img', { name: t('camera.preview') })).toBeOnTheScreen();
+});
+
+test('a screen reader finds the photo in the viewer', async () => {
+  await renderCamera();
+  await savePhoto();
+
+  await press(/^Photo 1,/);
+  await act(async () => fireEvent(screen.getByTestId('photo-canvas'), 'layout', LAYOUT_EVENT));
+
+  expect(await screen.findByRole('img', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+});
+
 test('deleting a photo in the viewer shows its neighbour', async () => {
   await renderCamera();
   await savePhoto();

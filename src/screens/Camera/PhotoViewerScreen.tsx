@@ -112,7 +112,7 @@ function PhotoCanvas({ photo, label, onSwipe }: PhotoCanvasProps) {
   const reduced = useFileUri({ fileKey: photo.thumbnailFileKey, projectId: photo.projectId });
   const file = full.status === 'ready' ? full : reduced;
   return (
-    <View onLayout={handleLayout} style={styles.canvas}>
+    <View testID="photo-canvas" onLayout={handleLayout} style={styles.canvas}>
       {file.status === 'loading' ? (
         <ActivityIndicator color={colors.textInverse} aria-label={t('state.loading')} />
       ) : (

@@ -71,12 +71,14 @@ function ShotImage({ path }: { path: string }) {
   }, [files, reporter, path]);
   if (!uri) return null;
   return (
-    <Image
-      source={{ uri }}
-      accessibilityLabel={t('camera.preview')}
-      cachePolicy="none"
-      style={StyleSheet.absoluteFill}
-    />
+    <View accessible role="img" aria-label={t('camera.preview')} style={StyleSheet.absoluteFill}>
+      <Image
+        source={{ uri }}
+        accessibilityLabel=""
+        cachePolicy="none"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

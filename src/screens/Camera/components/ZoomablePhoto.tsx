@@ -53,11 +53,16 @@ export function ZoomablePhoto({ uri, label, canvas, onSwipe }: ZoomablePhotoProp
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Animated.View style={[styles.photo, fitted, photoStyle]}>
+        <Animated.View
+          accessible
+          role="img"
+          aria-label={label}
+          style={[styles.photo, fitted, photoStyle]}
+        >
           <Image
             source={{ uri }}
             contentFit="contain"
-            accessibilityLabel={label}
+            accessibilityLabel=""
             allowDownscaling={false}
             cachePolicy="none"
             onLoad={({ source }) =>
