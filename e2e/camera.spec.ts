@@ -1,4 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
+import type { Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { ApiSession } from '../dev/server/ApiSession';
@@ -127,6 +128,30 @@ test('a swipe in the viewer shows the next photo', async ({ page, device, compan
   await page.mouse.up();
 
   await expect(page.getByRole('img', { name: 'Photo 2 of 2' })).toBeVisible();
+});
+
+test('a tap opens a photo whose thumbnail arrives under the finger', async ({
+  page,
+  device,
+  company,
+  t,
+}) => {
+  const { api } = company.admin;
+  const { project, parts } = await seedProject(api, { parts: [{}] });
+  const { thumbnailFileKey } = await seedPhoto(api, parts[0]!);
+  const download = new Promise<Route>((resolve) =>
+    page.route(`**/files/${thumbnailFileKey}`, resolve),
+  );
+  await openFirstPart(device, t, company.admin, project);
+  const tile = getPhotoTile(device, t, 'uploaded');
+
+  await tile.hover();
+  await page.mouse.down();
+  await (await download).continue();
+  await expect(tile.locator('img')).toBeVisible();
+  await page.mouse.up();
+
+  await expect(page.getByRole('img', { name: 'Photo 1 of 1' })).toBeVisible();
 });
 
 test('acceptance 7: offline edits and a photo sync after reconnecting', async ({

@@ -7,13 +7,11 @@ import { useFileUri, type FileReference } from './useFileUri';
 interface FileImageProps {
   file: FileReference;
   contentFit?: 'cover' | 'contain';
-  /** Omit it when a surrounding control names the image. */
-  label?: string;
   style: StyleProp<ViewStyle>;
 }
 
 /** A thumbnail of a synced file, or an icon that says why the file is not on the device. */
-export function FileImage({ file, contentFit = 'cover', label = '', style }: FileImageProps) {
+export function FileImage({ file, contentFit = 'cover', style }: FileImageProps) {
   const state = useFileUri(file);
   return (
     <View style={[styles.frame, style]}>
@@ -23,7 +21,7 @@ export function FileImage({ file, contentFit = 'cover', label = '', style }: Fil
           recyclingKey={file.fileKey}
           contentFit={contentFit}
           cachePolicy="memory"
-          accessibilityLabel={label}
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
       ) : (
@@ -34,5 +32,6 @@ export function FileImage({ file, contentFit = 'cover', label = '', style }: Fil
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden' },
+  // The image replaces the placeholder at any time, and a touch whose target unmounts is cancelled.
+  frame: { overflow: 'hidden', pointerEvents: 'box-only' },
 });
