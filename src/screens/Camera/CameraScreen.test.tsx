@@ -85,6 +85,17 @@ test('a picked photo leaves no copy in the cache', async () => {
   expect(services.files.listCacheUris()).toEqual([]);
 });
 
+test('a picked photo that cannot be decoded leaves no copy in the cache', async () => {
+  const { services } = await renderCamera({ isGranted: false });
+  services.pickers.selectNext({ name: 'a.jpg', mime: 'image/jpeg', bytes: Buffer.from('text') });
+  jest.spyOn(services.images, 'convertToJpeg').mockRejectedValue(new Error('Decoding failed'));
+
+  await press('Pick from library');
+
+  await screen.findByText(t('camera.unreadable'));
+  expect(services.files.listCacheUris()).toEqual([]);
+});
+
 test('a photo is saved although the cache cannot be cleared', async () => {
   const app = await renderCamera();
   jest.spyOn(app.services.files, 'removeCacheFile').mockRejectedValue(new Error('EPERM'));

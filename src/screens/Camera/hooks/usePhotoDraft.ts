@@ -24,7 +24,7 @@ interface StoredDraft {
 
 export interface PhotoDraft extends StoredDraft {
   updateDraft(changes: Partial<StoredDraft>): void;
-  /** Stores the cache file at `uri` as the shot, then removes that file. */
+  /** Stores the cache file at `uri` as the shot. That file is removed even if it cannot be decoded. */
   storeShot(uri: string, origin: Pick<Shot, 'takenAt' | 'source'>): Promise<void>;
   /** Removes the shot and its file. */
   discardShot(): Promise<void>;
@@ -50,11 +50,13 @@ export function usePhotoDraft({ id: partId, projectId }: Part): PhotoDraft {
     ...draft,
     updateDraft,
     async storeShot(uri, origin) {
-      const image = await images.convertToJpeg(uri, PHOTO_FORMAT);
+      const image = await images
+        .convertToJpeg(uri, PHOTO_FORMAT)
+        .finally(() => removeCacheFiles(services, [uri]));
       const path = `${directory}/${createId()}.jpg`;
       await files.copyFromUri(image.uri, path);
       updateDraft({ shot: { ...origin, path, widthPx: image.width, heightPx: image.height } });
-      removeCacheFiles(services, [uri, image.uri]);
+      removeCacheFiles(services, [image.uri]);
     },
     async discardShot() {
       updateDraft({ shot: undefined });
