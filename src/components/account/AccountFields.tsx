@@ -64,7 +64,7 @@ export function CodeField<Values extends FieldValues, Output>(
     <FormTextField
       label={t('auth.field.code')}
       hint={t('auth.field.codeHint')}
-      placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
+      placeholder={t('auth.field.codePlaceholder')}
       icon="key"
       autoComplete="off"
       autoCapitalize="characters"

@@ -9,6 +9,7 @@ export const auth = {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     code: 'Code',
+    codePlaceholder: '20 letters and digits',
     codeHint: 'Paste the code or the link from the e-mail.',
     displayName: 'Name',
     displayNameHint: 'Shown on photo boards and in reports.',

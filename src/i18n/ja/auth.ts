@@ -12,6 +12,7 @@ export const auth: Translation<typeof source> = {
     showPassword: 'パスワードを表示',
     hidePassword: 'パスワードを隠す',
     code: 'コード',
+    codePlaceholder: '英数字20文字',
     codeHint: 'メールのコードかリンクを貼り付けてください。',
     displayName: '氏名',
     displayNameHint: '写真の黒板と報告書に記載されます。',
