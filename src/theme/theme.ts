@@ -49,6 +49,7 @@ export const radius = { tile: 12, field: 16, card: 20, sheet: 28, full: 999 } as
 export const sizes = {
   control: 52,
   touchTarget: 48,
+  syncBar: 36,
   narrowBreakpoint: 380,
   tabletBreakpoint: 768,
   wideBreakpoint: 960,

@@ -13,6 +13,7 @@ import { IconButton } from './IconButton';
 import { SyncBar } from './SyncBar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHeaderMeasurement } from './useHeaderMeasurement';
 
 const TABLET_SYNC_BAR_WIDTH = 340;
 
@@ -34,6 +35,17 @@ export function Screen({ title, subtitle, isRoot, onTitlePress, actions, childre
   const isTablet = useIsTablet();
   const syncBarWidth = TABLET_SYNC_BAR_WIDTH * useFontScale();
   const titleVariant = useWindowDimensions().width < sizes.narrowBreakpoint ? 'heading' : 'title';
+  const { headerRef, syncBarRef, measureHeader } = useHeaderMeasurement();
+
+  const syncBar = (
+    <View
+      ref={syncBarRef}
+      onLayout={measureHeader}
+      style={isTablet && [styles.tabletSyncBar, { width: syncBarWidth }]}
+    >
+      <SyncBar />
+    </View>
+  );
 
   const titles = (
     <>
@@ -41,7 +53,7 @@ export function Screen({ title, subtitle, isRoot, onTitlePress, actions, childre
         <Text
           variant={isRoot ? 'display' : titleVariant}
           role="heading"
-          numberOfLines={onTitlePress ? 1 : 2}
+          numberOfLines={2}
           style={styles.title}
         >
           {title}
@@ -58,8 +70,12 @@ export function Screen({ title, subtitle, isRoot, onTitlePress, actions, childre
 
   return (
     <Backdrop>
-      <View style={[styles.header, isTablet && styles.tabletHeader]}>
-        {!isTablet && <SyncBar />}
+      <View
+        ref={headerRef}
+        onLayout={measureHeader}
+        style={[styles.header, isTablet && styles.tabletHeader]}
+      >
+        {!isTablet && syncBar}
         <View style={styles.row}>
           {!isRoot && (
             <IconButton
@@ -75,11 +91,7 @@ export function Screen({ title, subtitle, isRoot, onTitlePress, actions, childre
           ) : (
             <View style={styles.titles}>{titles}</View>
           )}
-          {isTablet && (
-            <View style={[styles.tabletSyncBar, { width: syncBarWidth }]}>
-              <SyncBar />
-            </View>
-          )}
+          {isTablet && syncBar}
           {actions}
         </View>
       </View>

@@ -78,7 +78,7 @@ export const SyncBar = memo(function SyncBar() {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: sizes.touchTarget - spacing.md,
+    minHeight: sizes.syncBar,
     flexDirection: 'row',
     borderRadius: radius.card,
     backgroundColor: colors.surfaceTranslucent,

@@ -1,44 +1,74 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster, type ToasterProps } from 'sonner-native';
+import { useStore } from 'zustand';
 
-import { useFontScale } from '@/hooks/useFontScale';
-import { useIsTablet } from '@/hooks/useIsTablet';
+import { headerLayoutStore, type HeaderLayout } from '@/store/headerLayoutStore';
 import { MAX_FONT_SCALE, radius, shadows, sizes, spacing, typography } from '@/theme/theme';
 
 import { Button } from './Button';
+import { TOAST_GAP, useToastStack } from './useToastStack';
 
-/** The `toasterId` of a toast with a description or a button, which is too high for the top edge. */
+/** The `toasterId` of a toast with a description or a button, which never covers the sync bar. */
 export const BELOW_HEADER_TOASTER_ID = 'belowHeader';
 
-/** The height of a `Screen`'s header at the default text size. */
-const HEADER_HEIGHT = { phone: 116, tablet: 80 };
+/** How far a toast that covers the sync bar may extend above and below it. */
+const OVERHANG = { top: spacing.xs, bottom: spacing.sm };
 
-/** Shows toasts where they leave the header's buttons and the main action free. */
-export function Toasts() {
+/** Returns the focused screen's header. A screen without one gets that of a single row of buttons. */
+function useHeaderLayout(): HeaderLayout {
   const { top } = useSafeAreaInsets();
-  const fontScale = useFontScale();
-  const isTablet = useIsTablet();
-  const headerHeight = HEADER_HEIGHT[isTablet ? 'tablet' : 'phone'] * Math.max(1, fontScale);
-  const sharedProps: ToasterProps = {
-    theme: 'dark',
-    position: 'top-center',
-    visibleToasts: 2,
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
-    toastOptions: {
-      style: isTablet ? { ...styles.toast, ...styles.tabletToast } : styles.toast,
-      toastContentStyle: styles.row,
-      textContainerStyle: styles.content,
-      titleStyle: styles.title,
-      descriptionStyle: styles.description,
-      buttonsStyle: styles.buttons,
-    },
-  };
+  const windowWidth = useWindowDimensions().width;
+  const header = useStore(headerLayoutStore, (state) => state.header);
+  const width = Math.min(windowWidth - 2 * spacing.lg, sizes.dialog);
+  const y = top + spacing.sm;
+  return (
+    header ?? {
+      syncBar: { x: (windowWidth - width) / 2, y, width, height: sizes.syncBar },
+      bottom: y + sizes.touchTarget + spacing.sm,
+    }
+  );
+}
+
+/**
+ * Shows toasts in the column of the sync bar, where they leave the title, the header's buttons and
+ * the main action free. Plain toasts cover the bar if they fit, and otherwise go below the header.
+ */
+export function Toasts() {
+  const { syncBar, bottom } = useHeaderLayout();
+  const detailedStack = useToastStack();
+  const plainStack = useToastStack();
+  // The peak height keeps a toast in place when the one beside it disappears.
+  const isOverSyncBar = plainStack.peakHeight <= OVERHANG.top + syncBar.height + OVERHANG.bottom;
+
+  function getToasterProps({ backgroundComponent }: typeof plainStack): ToasterProps {
+    return {
+      theme: 'dark',
+      position: 'top-center',
+      visibleToasts: 2,
+      gap: TOAST_GAP,
+      maxFontSizeMultiplier: MAX_FONT_SCALE,
+      positionerStyle: { left: syncBar.x, width: syncBar.width },
+      toastOptions: {
+        backgroundComponent,
+        style: { ...styles.toast, minHeight: syncBar.height + 2 * OVERHANG.top },
+        toastContentStyle: styles.row,
+        textContainerStyle: styles.content,
+        titleStyle: styles.title,
+        descriptionStyle: styles.description,
+        buttonsStyle: styles.buttons,
+      },
+    };
+  }
+
   return (
     <>
-      <Toaster {...sharedProps} id={BELOW_HEADER_TOASTER_ID} offset={top + headerHeight} />
-      <Toaster {...sharedProps} offset={top + (isTablet ? spacing.lg : spacing.xs)} />
+      <Toaster {...getToasterProps(detailedStack)} id={BELOW_HEADER_TOASTER_ID} offset={bottom} />
+      <Toaster
+        {...getToasterProps(plainStack)}
+        offset={isOverSyncBar ? syncBar.y - OVERHANG.top : bottom + detailedStack.occupiedHeight}
+      />
     </>
   );
 }
@@ -51,8 +81,12 @@ export function renderToastAction(label: string, onPress: () => void): ReactElem
 }
 
 const styles = StyleSheet.create({
-  toast: { paddingVertical: spacing.md, borderRadius: radius.card, ...shadows.floating },
-  tabletToast: { width: sizes.dialog, alignSelf: 'center' },
+  toast: {
+    marginHorizontal: 0,
+    paddingVertical: spacing.sm + 2,
+    borderRadius: radius.card,
+    ...shadows.floating,
+  },
   row: { gap: spacing.md },
   content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   title: { ...typography.strong, flex: 1 },
