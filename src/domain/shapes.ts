@@ -81,7 +81,7 @@ export function moveVertex(
 }
 
 /** Assumes square full-width characters and narrower Latin ones. */
-function estimateTextSize(text: string): Size {
+export function estimateTextSize(text: string): Size {
   'worklet';
   const emCount = [...text].reduce((sum, character) => sum + (character > '\u00ff' ? 1 : 0.6), 0);
   const length = emCount * SHAPE_TEXT.fontSize;

@@ -12,6 +12,8 @@ import Animated, {
 import { FilePlaceholder } from '@/components/files/FilePlaceholder';
 import { useDrawingRaster } from '@/components/files/useDrawingRaster';
 import type { Drawing, Point } from '@/domain/entities';
+import type { LabelPlacement } from '@/domain/levelLabels';
+import type { Marker } from '@/domain/plotting';
 import { fitDrawing, type Frame, type Size } from '@/domain/viewport';
 import { colors } from '@/theme/theme';
 
@@ -31,6 +33,10 @@ export interface CanvasState<Target> {
 
 interface DrawingCanvasProps<Target> extends MapContent, CanvasInteraction<Target> {
   drawing: Drawing;
+  /** The markers that `renderOverlay` draws. */
+  overlayMarkers?: Marker[];
+  /** The one of `shapes` that `renderUnderlay` draws. */
+  underlayShapeId?: string;
   highlightedPartId?: string | null;
   /** For an overview on a phone: smaller markers, and the zoom buttons in a row. */
   isCompact?: boolean;
@@ -39,7 +45,10 @@ interface DrawingCanvasProps<Target> extends MapContent, CanvasInteraction<Targe
   bottomInset?: number;
   drawingActions?: AssistiveAction[];
   /** Drawn above the shapes and below the markers. It receives no touches. */
-  renderUnderlay?(state: CanvasState<Target>): ReactNode;
+  renderUnderlay?(
+    state: CanvasState<Target>,
+    levelPlacements: Map<string, LabelPlacement>,
+  ): ReactNode;
   /** Drawn above the markers. Its buttons take touches from the canvas. */
   renderOverlay?(state: CanvasState<Target>): ReactNode;
 }
@@ -64,6 +73,8 @@ function ZoomableDrawing<Target>({
   canvas,
   markers,
   shapes,
+  overlayMarkers,
+  underlayShapeId,
   highlightedPartId,
   isCompact,
   focusPoint,
@@ -110,11 +121,19 @@ function ZoomableDrawing<Target>({
             />
           </Animated.View>
           <MapLayers
-            {...{ markers, shapes, frame, canvas, highlightedPartId }}
+            {...{
+              markers,
+              shapes,
+              overlayMarkers,
+              underlayShapeId,
+              frame,
+              canvas,
+              fitted,
+              highlightedPartId,
+            }}
             hasCompactMarkers={isCompact}
-          >
-            {renderUnderlay?.(state)}
-          </MapLayers>
+            renderUnderlay={(levelPlacements) => renderUnderlay?.(state, levelPlacements)}
+          />
         </View>
       </GestureDetector>
       {renderOverlay?.(state)}

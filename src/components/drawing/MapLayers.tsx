@@ -1,16 +1,18 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
-import type { Marker } from '@/domain/plotting';
+import { getVertex } from '@/domain/geometry';
+import { placeLevelLabels, type LabelPlacement } from '@/domain/levelLabels';
+import { getPlotPoint, type Marker } from '@/domain/plotting';
 import type { MapShape } from '@/domain/shapes';
 import type { Frame, Size } from '@/domain/viewport';
 import { colors } from '@/theme/theme';
 
+import { MARKER_SHAPE_SIZE } from './MarkerSymbol';
 import { PlacedMarker } from './PlacedMarker';
 import { hasLabel, ShapeLabel } from './ShapeLabel';
 import { ShapeLayer } from './ShapeLayer';
-import { getLabelPoint } from './shapePaths';
 
 const COMPACT_MARKER_SCALE = 0.75;
 
@@ -22,12 +24,18 @@ export interface MapContent {
 interface MapLayersProps extends MapContent {
   frame: DerivedValue<Frame>;
   canvas: Size;
+  /** The size of `frame` at the lowest zoom. */
+  fitted: Size;
+  /** Markers that another layer draws. Level labels avoid them too. */
+  overlayMarkers?: Marker[];
   highlightedPartId?: string | null;
   hasCompactMarkers?: boolean;
   /** Multiplies the size of markers, labels and lines. */
   symbolScale?: number;
+  /** The one of `shapes` that `renderUnderlay` draws instead of these layers. */
+  underlayShapeId?: string;
   /** Drawn above the shapes and below the markers. */
-  children?: ReactNode;
+  renderUnderlay?(levelPlacements: Map<string, LabelPlacement>): ReactNode;
 }
 
 /**
@@ -40,10 +48,13 @@ export function MapLayers({
   shapes,
   frame,
   canvas,
+  fitted,
+  overlayMarkers = [],
   highlightedPartId,
   hasCompactMarkers,
   symbolScale = 1,
-  children,
+  underlayShapeId,
+  renderUnderlay,
 }: MapLayersProps) {
   // Position and size are separate styles, so that panning causes no layout.
   const positionStyle = useAnimatedStyle(() => ({
@@ -54,20 +65,33 @@ export function MapLayers({
     height: frame.get().height,
   }));
 
+  const drawnShapes = useMemo(
+    () => shapes.filter(({ id }) => id !== underlayShapeId),
+    [shapes, underlayShapeId],
+  );
+  const markerScale = hasCompactMarkers ? COMPACT_MARKER_SCALE : 1;
+  const levelPlacements = placeLevelLabels(shapes, {
+    drawingSize: { width: fitted.width / symbolScale, height: fitted.height / symbolScale },
+    markerPoints: [...markers, ...overlayMarkers].map(({ plot }) => getPlotPoint(plot)),
+    markerSize: MARKER_SHAPE_SIZE * markerScale,
+  });
+
   return (
     <View testID="map-layers" style={styles.layers}>
-      <ShapeLayer shapes={shapes} frame={frame} canvas={canvas} symbolScale={symbolScale} />
-      {children}
+      <ShapeLayer shapes={drawnShapes} frame={frame} canvas={canvas} symbolScale={symbolScale} />
+      {renderUnderlay?.(levelPlacements)}
       <Animated.View testID="marker-layer" style={[styles.anchor, positionStyle, sizeStyle]}>
         <View style={styles.edge} />
-        {shapes.filter(hasLabel).map((shape) => {
-          const [x, y] = getLabelPoint(shape.points);
+        {drawnShapes.filter(hasLabel).map((shape) => {
+          const placement = levelPlacements.get(shape.id);
+          const [x, y] = placement?.anchor ?? getVertex(shape.points, 0);
           return (
             <View
               key={shape.id}
+              testID="label-anchor"
               style={[styles.anchor, { left: `${x * 100}%`, top: `${y * 100}%` }]}
             >
-              <ShapeLabel shape={shape} symbolScale={symbolScale} />
+              <ShapeLabel shape={shape} offset={placement?.offset} symbolScale={symbolScale} />
             </View>
           );
         })}
@@ -79,7 +103,7 @@ export function MapLayers({
             partNumber={part.partNumber}
             judgement={part.judgement}
             isHighlighted={part.id === highlightedPartId}
-            symbolScale={symbolScale * (hasCompactMarkers ? COMPACT_MARKER_SCALE : 1)}
+            symbolScale={symbolScale * markerScale}
           />
         ))}
       </Animated.View>

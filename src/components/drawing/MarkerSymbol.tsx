@@ -7,6 +7,8 @@ import { JUDGEMENT_APPEARANCE, type MarkerShape } from '@/theme/appearance';
 import { colors, tones } from '@/theme/theme';
 
 export const MARKER_SIZE = 44;
+/** The side of the square that a marker's shape covers, without its highlight. */
+export const MARKER_SHAPE_SIZE = 32;
 
 const CIRCLE_PATH = 'M-14 0a14 14 0 1 0 28 0a14 14 0 1 0 -28 0Z';
 

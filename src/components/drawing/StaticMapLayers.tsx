@@ -5,10 +5,12 @@ import type { Frame } from '@/domain/viewport';
 
 import { MapLayers } from './MapLayers';
 
-type StaticMapLayersProps = Omit<ComponentProps<typeof MapLayers>, 'frame'> & { frame: Frame };
+type StaticMapLayersProps = Omit<ComponentProps<typeof MapLayers>, 'frame' | 'fitted'> & {
+  frame: Frame;
+};
 
 /** The map's layers in a frame that no gesture moves. */
 export function StaticMapLayers({ frame, ...props }: StaticMapLayersProps) {
   const fixedFrame = useDerivedValue(() => frame);
-  return <MapLayers frame={fixedFrame} {...props} />;
+  return <MapLayers frame={fixedFrame} fitted={frame} {...props} />;
 }

@@ -63,11 +63,3 @@ export function buildShapePath(
     )
   );
 }
-
-/** Returns where a shape's text or level label goes: the vertex nearest to the top left. */
-export function getLabelPoint(points: Point[]): Point {
-  'worklet';
-  return points.reduce((nearest, point) =>
-    point[0] + point[1] < nearest[0] + nearest[1] ? point : nearest,
-  );
-}

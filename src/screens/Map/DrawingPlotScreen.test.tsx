@@ -1,5 +1,6 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
+import { buildRectangle } from '@/domain/geometry';
 import { colors } from '@/theme/theme';
 
 import { dragOnCanvas, getCanvas, layOutCanvas, tapCanvas } from '../../../test/canvas';
@@ -165,4 +166,18 @@ test('a tap places no marker once the project is archived', async () => {
   await tapCanvas([0.25, 0.75]);
 
   expect(queryMarker(1)).toBeNull();
+});
+
+test('a level label makes room for a new marker', async () => {
+  const points = buildRectangle([0.25, 0.25], [0.75, 0.75]);
+  await openPlotScreen({ parts: [{}], shapes: [{ kind: 'impact', level: 1, points }] });
+
+  await tapCanvas([0.27, 0.27]);
+
+  await waitFor(() =>
+    expect(within(getCanvas()).getByTestId('label-anchor')).toHaveStyle({
+      left: '75%',
+      top: '25%',
+    }),
+  );
 });

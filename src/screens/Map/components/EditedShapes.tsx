@@ -6,8 +6,10 @@ import type { CanvasState } from '@/components/drawing/DrawingCanvas';
 import { LivePath } from '@/components/drawing/LivePath';
 import { hasLabel, ShapeLabel } from '@/components/drawing/ShapeLabel';
 import type { ShapePaint } from '@/components/drawing/shapePaint';
-import { buildPolylinePath, buildShapePath, getLabelPoint } from '@/components/drawing/shapePaths';
+import { buildPolylinePath, buildShapePath } from '@/components/drawing/shapePaths';
 import type { Point } from '@/domain/entities';
+import { getVertex } from '@/domain/geometry';
+import { followAnchor, type LabelPlacement } from '@/domain/levelLabels';
 import { getDraggedPoints, type MapShape } from '@/domain/shapes';
 import { toScreenPoint, toScreenPoints } from '@/domain/viewport';
 
@@ -26,8 +28,12 @@ type SelectedShapeProps = CanvasState<EditorTarget> & { shape: MapShape };
 /** The selected shape and the one being drawn. Both follow a drag without a render. */
 export function EditedShapes({
   selectedShape,
+  labelPlacement,
   ...props
-}: NewShapeProps & { selectedShape: MapShape | undefined }) {
+}: NewShapeProps & {
+  selectedShape: MapShape | undefined;
+  labelPlacement: LabelPlacement | undefined;
+}) {
   return (
     <>
       <Svg width={props.canvas.width} height={props.canvas.height} style={styles.origin}>
@@ -35,7 +41,12 @@ export function EditedShapes({
         <NewPath {...props} />
       </Svg>
       {selectedShape && hasLabel(selectedShape) && (
-        <SelectedLabel key={selectedShape.id} {...props} shape={selectedShape} />
+        <SelectedLabel
+          key={selectedShape.id}
+          {...props}
+          shape={selectedShape}
+          placement={labelPlacement}
+        />
       )}
     </>
   );
@@ -48,17 +59,23 @@ function SelectedPath({ shape, frame, drag }: SelectedShapeProps) {
   return <LivePath data={data} stroke={shape.stroke} fill={shape.fill} />;
 }
 
-function SelectedLabel({ shape, frame, drag }: SelectedShapeProps) {
+function SelectedLabel({
+  shape,
+  placement,
+  frame,
+  drag,
+}: SelectedShapeProps & { placement: LabelPlacement | undefined }) {
   const positionStyle = useAnimatedStyle(() => {
-    const [translateX, translateY] = toScreenPoint(
-      getLabelPoint(applyDrag(shape, drag.get())),
-      frame.get(),
-    );
+    const points = applyDrag(shape, drag.get());
+    const anchor = placement
+      ? followAnchor(placement.anchor, shape.points, points)
+      : getVertex(points, 0);
+    const [translateX, translateY] = toScreenPoint(anchor, frame.get());
     return { transform: [{ translateX }, { translateY }] };
   });
   return (
     <Animated.View style={[styles.origin, positionStyle]}>
-      <ShapeLabel shape={shape} isSelected />
+      <ShapeLabel shape={shape} offset={placement?.offset} isSelected />
     </Animated.View>
   );
 }

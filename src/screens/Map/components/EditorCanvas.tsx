@@ -66,7 +66,8 @@ export function EditorCanvas({ editor }: { editor: MapEditor }) {
       <DrawingCanvas<EditorTarget>
         drawing={editor.drawing}
         markers={markers}
-        shapes={shapes.filter((shape) => shape !== selectedShape)}
+        shapes={shapes}
+        underlayShapeId={selectedShape?.id}
         highlightedPartId={linkedPart?.id}
         isCompact={!isTablet}
         focusPoint={focusPoint}
@@ -78,10 +79,11 @@ export function EditorCanvas({ editor }: { editor: MapEditor }) {
           'worklet';
           return findEditorTarget(tool, selectedShape, point, frame);
         }}
-        renderUnderlay={(state) => (
+        renderUnderlay={(state, levelPlacements) => (
           <EditedShapes
             {...state}
             selectedShape={selectedShape}
+            labelPlacement={selectedShape && levelPlacements.get(selectedShape.id)}
             tool={tool}
             paint={editor.newStyle}
             corners={corners}

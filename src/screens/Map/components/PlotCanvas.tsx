@@ -66,6 +66,7 @@ export function PlotCanvas({ session, isReadOnly }: PlotCanvasProps) {
     <DrawingCanvas<string>
       drawing={drawing}
       markers={markers.filter((marker) => !isEditable(marker))}
+      overlayMarkers={editableMarkers}
       shapes={shapes}
       highlightedPartId={currentPart?.id}
       focusPoint={session.focusPoint}

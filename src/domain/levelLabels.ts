@@ -1,0 +1,155 @@
+/** Places the level labels of impact areas where markers and other labels do not cover them. */
+import type { Point } from './entities';
+import { getBounds, getOutlineDistance, getVertex, isInsidePolygon, type Bounds } from './geometry';
+import { estimateTextSize, type MapShape } from './shapes';
+import { toScreenPoint, toScreenPoints, type Frame, type Size } from './viewport';
+
+export const LEVEL_LABEL_SIZE: Size = { width: 24, height: 16 };
+
+/** The distance from a label's anchor, inside its area and outside it. */
+const GAP = { inside: 6, outside: 1 };
+
+/** The diagonals, clockwise from the top left. */
+const DIRECTIONS: Point[] = [
+  [-1, -1],
+  [1, -1],
+  [1, 1],
+  [-1, 1],
+];
+
+export interface LabelPlacement {
+  /** A point of the area's outline, in the drawing's normalized coordinates. */
+  anchor: Point;
+  /** From the anchor to the label's centre, in screen points. It is the same at every zoom. */
+  offset: Point;
+}
+
+interface MapLayout {
+  /** The drawing's size at the lowest zoom, where markers are closest to the labels. */
+  drawingSize: Size;
+  markerPoints: Point[];
+  markerSize: number;
+}
+
+function buildBox([x, y]: Point, { width, height }: Size): Bounds {
+  return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
+}
+
+function getOverlapArea(first: Bounds, second: Bounds): number {
+  const width = Math.min(first.right, second.right) - Math.max(first.left, second.left);
+  const height = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
+  return width > 0 && height > 0 ? width * height : 0;
+}
+
+function getOffset([directionX, directionY]: Point, gap: number): Point {
+  const { width, height } = LEVEL_LABEL_SIZE;
+  return [directionX * (width / 2 + gap), directionY * (height / 2 + gap)];
+}
+
+/** The offset of a label inside the top left corner of its area. */
+export const DEFAULT_LABEL_OFFSET = getOffset([1, 1], GAP.inside);
+
+function getCenter({ anchor, offset }: LabelPlacement, frame: Frame): Point {
+  const [x, y] = toScreenPoint(anchor, frame);
+  return [x + offset[0], y + offset[1]];
+}
+
+/** Returns the outermost vertex on each diagonal, then the middle of the edge that follows each. */
+function listAnchors(points: Point[]): Point[] {
+  const cornerIndexes = DIRECTIONS.map(([directionX, directionY]) => {
+    const extents = points.map(([x, y]) => x * directionX + y * directionY);
+    return extents.indexOf(Math.max(...extents));
+  });
+  const midpoints = cornerIndexes.map((index): Point => {
+    const [from, to] = [getVertex(points, index), getVertex(points, index + 1)];
+    return [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
+  });
+  return [...cornerIndexes.map((index) => getVertex(points, index)), ...midpoints];
+}
+
+/** In order of preference: inside the area, outside along an edge, and outside beyond a corner. */
+function listCandidates(points: Point[], frame: Frame): LabelPlacement[] {
+  const outline = toScreenPoints(points, frame);
+  const anchors = listAnchors(points);
+  const listPlacements = (gap: number): LabelPlacement[] =>
+    anchors.flatMap((anchor) =>
+      DIRECTIONS.map((direction) => ({ anchor, offset: getOffset(direction, gap) })),
+    );
+  const isInside = (placement: LabelPlacement): boolean =>
+    isInsidePolygon(getCenter(placement, frame), outline);
+  const outside = listPlacements(GAP.outside)
+    .filter((placement) => !isInside(placement))
+    .map((placement) => ({
+      placement,
+      distance: Math.round(getOutlineDistance(getCenter(placement, frame), outline)),
+    }))
+    .sort((first, second) => first.distance - second.distance);
+  return [
+    ...listPlacements(GAP.inside).filter(isInside),
+    ...outside.map(({ placement }) => placement),
+  ];
+}
+
+/** Returns the area of the label that is under an obstacle or beyond the drawing's edge. */
+function getHiddenArea(placement: LabelPlacement, obstacles: Bounds[], frame: Frame): number {
+  const box = buildBox(getCenter(placement, frame), LEVEL_LABEL_SIZE);
+  const drawing = { left: 0, top: 0, right: frame.width, bottom: frame.height };
+  const croppedArea = getOverlapArea(box, box) - getOverlapArea(box, drawing);
+  return obstacles.reduce((sum, obstacle) => sum + getOverlapArea(box, obstacle), croppedArea);
+}
+
+/** Returns the first candidate that nothing hides, or else the least hidden one. */
+function findPlacement(points: Point[], obstacles: Bounds[], frame: Frame): LabelPlacement {
+  let bestPlacement = { anchor: getVertex(points, 0), offset: DEFAULT_LABEL_OFFSET };
+  let leastHiddenArea = Infinity;
+  const { left, top, right, bottom } = getBounds(toScreenPoints(points, frame));
+  const margin = LEVEL_LABEL_SIZE.width + GAP.inside;
+  const reach = {
+    left: left - margin,
+    top: top - margin,
+    right: right + margin,
+    bottom: bottom + margin,
+  };
+  const nearObstacles = obstacles.filter((obstacle) => getOverlapArea(reach, obstacle) > 0);
+  for (const placement of listCandidates(points, frame)) {
+    const hiddenArea = getHiddenArea(placement, nearObstacles, frame);
+    if (hiddenArea === 0) return placement;
+    if (hiddenArea < leastHiddenArea) [bestPlacement, leastHiddenArea] = [placement, hiddenArea];
+  }
+  return bestPlacement;
+}
+
+/** Returns the placement of each impact area's label, by the id of its shape. */
+export function placeLevelLabels(
+  shapes: MapShape[],
+  { drawingSize, markerPoints, markerSize }: MapLayout,
+): Map<string, LabelPlacement> {
+  const frame = { left: 0, top: 0, ...drawingSize };
+  const markerBoxes = toScreenPoints(markerPoints, frame).map((center) =>
+    buildBox(center, { width: markerSize, height: markerSize }),
+  );
+  const textBoxes = shapes
+    .filter(({ kind }) => kind === 'text')
+    .map(({ points, text }) =>
+      buildBox(toScreenPoint(getVertex(points, 0), frame), estimateTextSize(text ?? '')),
+    );
+  const obstacles = [...markerBoxes, ...textBoxes];
+  const placements = new Map<string, LabelPlacement>();
+  for (const { id, points } of shapes.filter(({ kind }) => kind === 'impact')) {
+    const placement = findPlacement(points, obstacles, frame);
+    placements.set(id, placement);
+    obstacles.push(buildBox(getCenter(placement, frame), LEVEL_LABEL_SIZE));
+  }
+  return placements;
+}
+
+/** Returns where `anchor` is while a drag moves or resizes its area from `points` to `draggedPoints`. */
+export function followAnchor([x, y]: Point, points: Point[], draggedPoints: Point[]): Point {
+  'worklet';
+  const from = getBounds(points);
+  const to = getBounds(draggedPoints);
+  return [
+    to.left + ((x - from.left) / (from.right - from.left)) * (to.right - to.left),
+    to.top + ((y - from.top) / (from.bottom - from.top)) * (to.bottom - to.top),
+  ];
+}
