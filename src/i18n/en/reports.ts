@@ -12,6 +12,11 @@ export const reports = {
     samplesWaiting_other: '{{count, number}} samples waiting',
     noSamples: 'No samples waiting',
   },
+  contents: {
+    prelim: 'Cover, asbestos materials, all parts, quantities, samples, maps and a photo ledger.',
+    prelimAlt: 'Cover, each room with its photos, quantities, samples and maps.',
+    analysisRequest: 'One sheet of sample IDs and positions, with cells for the lab’s results.',
+  },
   warning: {
     both_one: '{{unsurveyedCount, number}} unsurveyed, {{count, number}} unplotted part',
     both_other: '{{unsurveyedCount, number}} unsurveyed, {{count, number}} unplotted parts',

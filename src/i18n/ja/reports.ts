@@ -14,6 +14,11 @@ export const reports: Translation<typeof source> = {
     samplesWaiting_other: '分析待ちの試料 {{count, number}}件',
     noSamples: '分析待ちの試料なし',
   },
+  contents: {
+    prelim: '表紙、石綿含有建材一覧、調査結果一覧、建材別数量、分析結果、位置図、写真台帳',
+    prelimAlt: '表紙、写真付きの部屋別一覧、建材別数量、分析結果、位置図',
+    analysisRequest: '試料番号と採取位置の一覧、分析機関の記入欄',
+  },
   warning: {
     both_other: '未調査 {{unsurveyedCount, number}}件、未プロット {{count, number}}件',
     unsurveyed_other: '未調査 {{count, number}}件',

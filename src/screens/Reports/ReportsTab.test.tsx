@@ -59,6 +59,31 @@ async function createReport(): Promise<void> {
   await press('Create spreadsheet');
 }
 
+describe('on a tablet', () => {
+  test('the results count the parts of each judgement', async () => {
+    await openReportsTab(seedParts({}, { judgement: 'absent' }, { judgement: 'absent' }), {
+      isTablet: true,
+    });
+
+    expect(await screen.findByRole('listitem', { name: 'Absent' })).toHaveTextContent('Absent2');
+  });
+
+  test('a project without parts shows no results', async () => {
+    await openReportsTab(seedParts(), { isTablet: true });
+
+    await screen.findByText('Exchanged files');
+    expect(screen.queryByText('Results')).toBeNull();
+  });
+
+  test("a report's card opens its options", async () => {
+    await openReportsTab(seedParts({}), { isTablet: true });
+
+    await press(/^Preliminary report/);
+
+    expect(await screen.findByRole('button', { name: 'Create spreadsheet' })).toBeOnTheScreen();
+  });
+});
+
 describe('the warning', () => {
   test('counts unsurveyed and unplotted parts', async () => {
     await openReportsTab(seedParts({}, { judgement: 'absent' }));
