@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows, sizes, spacing } from '@/theme/theme';
 
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 
 /** The bottom padding that keeps the last row of a list clear of a `FloatingButton`. */
 export function useFloatingButtonClearance(): number {
@@ -11,16 +11,12 @@ export function useFloatingButtonClearance(): number {
 }
 
 /** The button that creates an item, at the bottom right of a list. */
-export function FloatingButton({ label, onPress }: { label: string; onPress(): void }) {
+export function FloatingButton({
+  icon = 'plus',
+  ...props
+}: Pick<ButtonProps, 'label' | 'icon' | 'disabled' | 'onPress'>) {
   const { bottom } = useSafeAreaInsets();
-  return (
-    <Button
-      icon="plus"
-      label={label}
-      onPress={onPress}
-      style={[styles.button, { bottom: bottom + spacing.lg }]}
-    />
-  );
+  return <Button icon={icon} {...props} style={[styles.button, { bottom: bottom + spacing.lg }]} />;
 }
 
 const styles = StyleSheet.create({

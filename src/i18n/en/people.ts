@@ -1,8 +1,10 @@
 export const people = {
   role: 'Role',
+  roleGuide: 'Permissions',
   roleDescription: {
     admin: 'Does everything a surveyor does, manages members and partners, and deletes projects.',
     surveyor: 'Plans, surveys and reports on all of the company’s projects.',
+    partner: 'Sees and surveys only the projects that are assigned to their company.',
   },
   languageName: { en: 'English', ja: '日本語' },
   viewOnly: 'View only. An admin adds partners and their people.',
@@ -17,6 +19,7 @@ export const people = {
   users: {
     title: 'People',
     you: '{{name}} (you)',
+    qualification: 'Qualification no. {{qualificationNo}}',
     changeRoleTitle: { admin: 'Make {{name}} an admin?', surveyor: 'Make {{name}} a surveyor?' },
     changingRole: 'Changing the role…',
     demoteSelfTitle: 'Give up your admin role?',
@@ -38,6 +41,8 @@ export const people = {
   },
   invitations: {
     title: 'Invitations',
+    emptyTitle: 'No open invitations',
+    emptyMessage: 'An invitation stays here until it is accepted.',
     sheetTitle: 'Invitation',
     status: {
       queued: 'Waiting to be sent',
@@ -68,6 +73,7 @@ export const people = {
     userCount_other: '{{count}} people',
     projectCount_one: '{{count}} project',
     projectCount_other: '{{count}} projects',
+    more: 'and {{hiddenCount, number}} more',
     noUsersTitle: 'No people yet',
     noUsersMessage: 'An admin invites this company’s surveyors by e-mail.',
     projects: 'Assigned projects',

@@ -3,9 +3,11 @@ import type { Translation } from '../translation';
 
 export const people: Translation<typeof source> = {
   role: '権限',
+  roleGuide: '権限の範囲',
   roleDescription: {
     admin: '調査者のすべての操作に加え、メンバーと協力会社の管理、案件の削除ができます。',
     surveyor: '自社のすべての案件で、計画・調査・報告ができます。',
+    partner: '所属する会社の担当案件だけを閲覧し、調査できます。',
   },
   languageName: { en: 'English', ja: '日本語' },
   viewOnly: '閲覧のみです。協力会社と担当者の登録は管理者が行います。',
@@ -15,6 +17,7 @@ export const people: Translation<typeof source> = {
   users: {
     title: '担当者',
     you: '{{name}}（自分）',
+    qualification: '資格番号 {{qualificationNo}}',
     changeRoleTitle: {
       admin: '{{name}} さんを管理者にしますか？',
       surveyor: '{{name}} さんを調査者にしますか？',
@@ -39,6 +42,8 @@ export const people: Translation<typeof source> = {
   },
   invitations: {
     title: '招待中',
+    emptyTitle: '招待中のユーザーはいません',
+    emptyMessage: '送った招待は、承諾されるまでここに表示されます。',
     sheetTitle: '招待',
     status: {
       queued: '送信待ち',
@@ -66,6 +71,7 @@ export const people: Translation<typeof source> = {
     invite: '担当者を招待',
     userCount_other: '担当者 {{count}}名',
     projectCount_other: '案件 {{count}}件',
+    more: 'ほか{{hiddenCount, number}}件',
     noUsersTitle: '担当者はまだいません',
     noUsersMessage: '管理者がこの会社の調査担当者をメールで招待します。',
     projects: '担当案件',

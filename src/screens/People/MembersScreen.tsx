@@ -2,16 +2,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/shared/Screen';
-import { ScrollColumn } from '@/components/shared/ScrollColumn';
+import { ROLES } from '@/domain/entities';
 import { isAdmin } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { listActiveUsers } from '@/repositories/people';
 
-import { AdminFooter } from './components/AdminFooter';
+import { AdminAction } from './components/AdminAction';
 import { InvitationList } from './components/InvitationList';
 import { InviteSheet } from './components/InviteSheet';
-import { ReadOnlyNotice } from './components/ReadOnlyNotice';
+import { PeoplePanes } from './components/PeoplePanes';
+import { RoleGuide } from './components/RoleGuide';
 import { UserList } from './components/UserList';
 import { useCompanyName } from './hooks/useCompanyName';
 import { useInvitations } from './hooks/useInvitations';
@@ -19,6 +21,7 @@ import { useInvitations } from './hooks/useInvitations';
 export function MembersScreen() {
   const { t } = useTranslation();
   const { companyId } = useAccount().user;
+  const isTablet = useIsTablet();
   const companyName = useCompanyName(companyId);
   const members = useLiveQuery(['user'], (database) => listActiveUsers(database, companyId), [
     companyId,
@@ -28,16 +31,20 @@ export function MembersScreen() {
 
   return (
     <Screen title={t('people.members.title')} subtitle={companyName}>
-      <ScrollColumn>
-        <ReadOnlyNotice />
-        <UserList title={t('people.members.admins')} users={members.filter(isAdmin)} />
-        <UserList
-          title={t('people.members.surveyors')}
-          users={members.filter((member) => !isAdmin(member))}
-        />
-        <InvitationList {...invitations} />
-      </ScrollColumn>
-      <AdminFooter
+      <PeoplePanes
+        primary={
+          <>
+            <UserList title={t('people.members.admins')} users={members.filter(isAdmin)} />
+            <UserList
+              title={t('people.members.surveyors')}
+              users={members.filter((member) => !isAdmin(member))}
+            />
+            <InvitationList {...invitations} />
+          </>
+        }
+        secondary={isTablet && <RoleGuide roles={ROLES} />}
+      />
+      <AdminAction
         icon="user-plus"
         label={t('people.members.invite')}
         onPress={() => setIsInviting(true)}

@@ -5,20 +5,21 @@ import { ProjectStatusBadge } from '@/components/shared/Badge';
 import { IconButton } from '@/components/shared/IconButton';
 import { ListRow } from '@/components/shared/ListRow';
 import { Screen } from '@/components/shared/Screen';
-import { ScrollColumn } from '@/components/shared/ScrollColumn';
 import { SectionHeader } from '@/components/shared/SectionHeader';
 import { UnavailableScreen } from '@/components/shared/UnavailableScreen';
 import { isAdmin } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import type { ScreenProps } from '@/navigation/stack';
 import { useSyncStatus } from '@/store/useSyncStatus';
 
-import { AdminFooter } from './components/AdminFooter';
+import { AdminAction } from './components/AdminAction';
 import { InvitationList } from './components/InvitationList';
 import { InviteSheet } from './components/InviteSheet';
 import { ListCard } from './components/ListCard';
 import { PartnerNameSheet } from './components/PartnerNameSheet';
-import { ReadOnlyNotice } from './components/ReadOnlyNotice';
+import { PeoplePanes } from './components/PeoplePanes';
+import { RoleGuide } from './components/RoleGuide';
 import { UserList } from './components/UserList';
 import { useInvitations } from './hooks/useInvitations';
 import { usePartnerSummaries } from './hooks/usePartnerSummaries';
@@ -27,6 +28,7 @@ export function PartnerDetailScreen({ navigation, route }: ScreenProps<'PartnerD
   const { t } = useTranslation();
   const { companyId } = route.params;
   const { user } = useAccount();
+  const isTablet = useIsTablet();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const partner = usePartnerSummaries().find(({ company }) => company.id === companyId);
   const invitations = useInvitations(companyId);
@@ -51,45 +53,53 @@ export function PartnerDetailScreen({ navigation, route }: ScreenProps<'PartnerD
         )
       }
     >
-      <ScrollColumn>
-        <ReadOnlyNotice />
-        {users.length === 0 && (
+      <PeoplePanes
+        primary={
           <>
-            <SectionHeader title={t('people.users.title')} detail="0" />
-            <ListCard>
-              <ListRow
-                icon="users"
-                tone="neutral"
-                title={t('people.partners.noUsersTitle')}
-                subtitle={t('people.partners.noUsersMessage')}
-              />
-            </ListCard>
+            {users.length === 0 && (
+              <>
+                <SectionHeader title={t('people.users.title')} detail="0" />
+                <ListCard>
+                  <ListRow
+                    icon="users"
+                    tone="neutral"
+                    title={t('people.partners.noUsersTitle')}
+                    subtitle={t('people.partners.noUsersMessage')}
+                  />
+                </ListCard>
+              </>
+            )}
+            <UserList title={t('people.users.title')} users={users} />
+            <InvitationList {...invitations} />
           </>
-        )}
-        <UserList title={t('people.users.title')} users={users} />
-        <InvitationList {...invitations} />
-        <SectionHeader title={t('people.partners.projects')} detail={`${projects.length}`} />
-        <ListCard>
-          {projects.length === 0 && (
-            <ListRow
-              icon="folder"
-              tone="neutral"
-              title={t('people.partners.noProjectsTitle')}
-              subtitle={t('people.partners.noProjectsMessage')}
-            />
-          )}
-          {projects.map((project) => (
-            <ListRow
-              key={project.id}
-              title={project.name}
-              subtitle={project.siteAddress}
-              trailing={<ProjectStatusBadge status={project.status} />}
-              onPress={() => navigation.navigate('ProjectInfo', { projectId: project.id })}
-            />
-          ))}
-        </ListCard>
-      </ScrollColumn>
-      <AdminFooter
+        }
+        secondary={
+          <>
+            <SectionHeader title={t('people.partners.projects')} detail={`${projects.length}`} />
+            <ListCard>
+              {projects.length === 0 && (
+                <ListRow
+                  icon="folder"
+                  tone="neutral"
+                  title={t('people.partners.noProjectsTitle')}
+                  subtitle={t('people.partners.noProjectsMessage')}
+                />
+              )}
+              {projects.map((project) => (
+                <ListRow
+                  key={project.id}
+                  title={project.name}
+                  subtitle={project.siteAddress}
+                  trailing={<ProjectStatusBadge status={project.status} />}
+                  onPress={() => navigation.navigate('ProjectInfo', { projectId: project.id })}
+                />
+              ))}
+            </ListCard>
+            {isTablet && <RoleGuide roles={['partner']} />}
+          </>
+        }
+      />
+      <AdminAction
         icon="user-plus"
         label={t('people.partners.invite')}
         onPress={() => setOpenSheet('invite')}

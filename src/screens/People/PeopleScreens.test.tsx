@@ -2,7 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Invitation } from '@/api/people';
 
-import { press, renderApp, t, type RenderAppOptions } from '../../../test/renderApp';
+import {
+  press,
+  renderApp,
+  t,
+  type RenderAppOptions,
+  type SeedContext,
+} from '../../../test/renderApp';
 import { seedProject } from '../../../test/seedProject';
 import { buildErrorResponse, stubRoutes } from '../../../test/stubRoutes';
 
@@ -200,5 +206,65 @@ describe('account', () => {
     await press('Sign out');
 
     expect(await screen.findByText('1 change has not been sent')).toBeOnTheScreen();
+  });
+});
+
+describe('on a tablet', () => {
+  async function seedAssignedProjects({ api, company }: SeedContext, count: number): Promise<void> {
+    const partner = await company.addPartner();
+    for (let index = 1; index <= count; index += 1) {
+      await seedProject(api, {
+        project: { name: `Site ${index}`, partnerCompanyIds: [partner.user.companyId] },
+      });
+    }
+  }
+
+  test('members shows what each role may do', async () => {
+    await renderWithRoutes({ isTablet: true });
+
+    await openFromMenu('Members');
+
+    expect(await screen.findByText(t('people.roleDescription.surveyor'))).toBeOnTheScreen();
+  });
+
+  test('members says that no invitation is open', async () => {
+    await renderApp({ isTablet: true });
+
+    await openFromMenu('Members');
+
+    expect(await screen.findByText('No open invitations')).toBeOnTheScreen();
+  });
+
+  test('a surveyor, who cannot read invitations, is not told that there are none', async () => {
+    await renderApp({
+      isTablet: true,
+      role: 'surveyor',
+      seed: ({ company }) => company.addPartner(),
+    });
+    await openFromMenu('Partners');
+
+    await press(/^Test Partner Company/);
+
+    await screen.findByText('Assigned projects');
+    expect(screen.queryByText('No open invitations')).toBeNull();
+  });
+
+  test('inviting is disabled while offline', async () => {
+    const app = await renderApp({ isTablet: true });
+    await openFromMenu('Members');
+
+    await app.setOnline(false);
+
+    expect(await screen.findByRole('button', { name: 'Invite a member' })).toBeDisabled();
+  });
+
+  test("a partner's card names three projects and counts the rest", async () => {
+    await renderApp({ isTablet: true, seed: (context) => seedAssignedProjects(context, 5) });
+
+    await openFromMenu('Partners');
+
+    expect(await screen.findByRole('button', { name: /^Test Partner Company/ })).toHaveTextContent(
+      /Site 1.*Site 2.*Site 3\D*and 2 more/,
+    );
   });
 });

@@ -10,7 +10,9 @@ import { Notice } from '@/components/shared/Notice';
 import { ActionSheet } from '@/components/shared/overlay/ActionSheet';
 import { useConfirm } from '@/components/shared/overlay/ConfirmProvider';
 import { SectionHeader } from '@/components/shared/SectionHeader';
+import { isAdmin } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { formatDate } from '@/i18n/format';
 import { useLanguage } from '@/i18n/LanguageProvider';
 import { useSyncStatus } from '@/store/useSyncStatus';
@@ -30,7 +32,8 @@ const STATUS_APPEARANCE: Record<Invitation['status'], { icon: IconName; tone: To
 export function InvitationList({ invitations, isLoading, hasFailed, reload }: InvitationsState) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const { api } = useAccount();
+  const { api, user } = useAccount();
+  const isTablet = useIsTablet();
   const confirm = useConfirm();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const [selectedInvitation, setSelectedInvitation] = useState<Invitation>();
@@ -55,6 +58,8 @@ export function InvitationList({ invitations, isLoading, hasFailed, reload }: In
     return `${t(`role.${role}`)} · ${t(`people.invitations.status.${status}`, { date })}`;
   }
 
+  const hasEmptyRow = isTablet && isAdmin(user) && !hasFailed && invitations.length === 0;
+
   if (isLoading) return <ActivityIndicator color={colors.accent} aria-label={t('state.loading')} />;
   return (
     <>
@@ -64,10 +69,18 @@ export function InvitationList({ invitations, isLoading, hasFailed, reload }: In
           action={{ label: t('action.retry'), onPress: reload }}
         />
       )}
-      {invitations.length > 0 && (
+      {(invitations.length > 0 || hasEmptyRow) && (
         <>
           <SectionHeader title={t('people.invitations.title')} detail={`${invitations.length}`} />
           <ListCard>
+            {hasEmptyRow && (
+              <ListRow
+                icon="mail"
+                tone="neutral"
+                title={t('people.invitations.emptyTitle')}
+                subtitle={t('people.invitations.emptyMessage')}
+              />
+            )}
             {invitations.map((invitation) => (
               <ListRow
                 key={invitation.id}

@@ -6,6 +6,7 @@ import { SectionHeader } from '@/components/shared/SectionHeader';
 import type { User } from '@/domain/entities';
 import { isAdmin } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsTablet } from '@/hooks/useIsTablet';
 import { useSyncStatus } from '@/store/useSyncStatus';
 
 import { Avatar } from './Avatar';
@@ -16,10 +17,16 @@ import { UserSheet } from './UserSheet';
 export function UserList({ title, users }: { title: string; users: User[] }) {
   const { t } = useTranslation();
   const { user: currentUser } = useAccount();
+  const isTablet = useIsTablet();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const [selectedUserId, setSelectedUserId] = useState<string>();
   const selectedUser = users.find(({ id }) => id === selectedUserId);
   const canManage = isAdmin(currentUser) && isOnline;
+
+  function describeUser({ email, qualificationNo }: User): string {
+    const qualification = qualificationNo && t('people.users.qualification', { qualificationNo });
+    return [email, isTablet && qualification].filter(Boolean).join('\n');
+  }
 
   if (users.length === 0) return null;
   return (
@@ -35,7 +42,7 @@ export function UserList({ title, users }: { title: string; users: User[] }) {
                 ? t('people.users.you', { name: user.displayName })
                 : user.displayName
             }
-            subtitle={user.email}
+            subtitle={describeUser(user)}
             onPress={canManage ? () => setSelectedUserId(user.id) : undefined}
           />
         ))}
