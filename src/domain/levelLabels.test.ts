@@ -4,16 +4,15 @@ import { buildRectangle } from './geometry';
 import { DEFAULT_LABEL_OFFSET, followAnchor, placeLevelLabels } from './levelLabels';
 import type { MapShape } from './shapes';
 
-const DRAWING_SIZE = { width: 400, height: 400 };
-const MARKER_SIZE = 32;
+const FRAME = { left: 0, top: 0, width: 400, height: 400 };
+const LAYOUT = { frame: FRAME, canvas: FRAME, markerSize: 32 };
 
 function buildArea(corner: Point, opposite: Point): MapShape {
   return buildRecord('shape', { kind: 'impact', points: buildRectangle(corner, opposite) });
 }
 
 function placeLabel(area: MapShape, markerPoints: Point[], otherShapes: MapShape[] = []) {
-  const layout = { drawingSize: DRAWING_SIZE, markerPoints, markerSize: MARKER_SIZE };
-  return placeLevelLabels([...otherShapes, area], layout).get(area.id)!;
+  return placeLevelLabels([...otherShapes, area], { ...LAYOUT, markerPoints }).get(area.id)!;
 }
 
 const largeArea = buildArea([0.25, 0.25], [0.75, 0.75]);
@@ -48,6 +47,12 @@ test('a label outside its area stays on the drawing', () => {
   const { anchor, offset } = placeLabel(buildArea([0, 0], [0.1, 0.1]), [[0.05, 0.05]]);
 
   expect({ anchor, offset }).toEqual({ anchor: [0.1, 0.1], offset: [-13, 9] });
+});
+
+test('a label is in the part of the drawing that the canvas shows', () => {
+  const layout = { ...LAYOUT, frame: { ...FRAME, top: -200 }, markerPoints: [] };
+
+  expect(placeLevelLabels([largeArea], layout).get(largeArea.id)?.anchor).toEqual([0.75, 0.75]);
 });
 
 test('without a free position, the label takes the least covered one', () => {

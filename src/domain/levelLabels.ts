@@ -25,8 +25,9 @@ export interface LabelPlacement {
 }
 
 interface MapLayout {
-  /** The drawing's size at the lowest zoom, where markers are closest to the labels. */
-  drawingSize: Size;
+  /** The drawing at the lowest zoom, where markers are closest to the labels. */
+  frame: Frame;
+  canvas: Size;
   markerPoints: Point[];
   markerSize: number;
 }
@@ -90,16 +91,19 @@ function listCandidates(points: Point[], frame: Frame): LabelPlacement[] {
   ];
 }
 
-/** Returns the area of the label that is under an obstacle or beyond the drawing's edge. */
-function getHiddenArea(placement: LabelPlacement, obstacles: Bounds[], frame: Frame): number {
-  const box = buildBox(getCenter(placement, frame), LEVEL_LABEL_SIZE);
-  const drawing = { left: 0, top: 0, right: frame.width, bottom: frame.height };
-  const croppedArea = getOverlapArea(box, box) - getOverlapArea(box, drawing);
+/** Returns the area of `box` that is under an obstacle or outside `visibleBounds`. */
+function getHiddenArea(box: Bounds, obstacles: Bounds[], visibleBounds: Bounds): number {
+  const croppedArea = getOverlapArea(box, box) - getOverlapArea(box, visibleBounds);
   return obstacles.reduce((sum, obstacle) => sum + getOverlapArea(box, obstacle), croppedArea);
 }
 
 /** Returns the first candidate that nothing hides, or else the least hidden one. */
-function findPlacement(points: Point[], obstacles: Bounds[], frame: Frame): LabelPlacement {
+function findPlacement(
+  points: Point[],
+  obstacles: Bounds[],
+  frame: Frame,
+  visibleBounds: Bounds,
+): LabelPlacement {
   let bestPlacement = { anchor: getVertex(points, 0), offset: DEFAULT_LABEL_OFFSET };
   let leastHiddenArea = Infinity;
   const { left, top, right, bottom } = getBounds(toScreenPoints(points, frame));
@@ -112,7 +116,8 @@ function findPlacement(points: Point[], obstacles: Bounds[], frame: Frame): Labe
   };
   const nearObstacles = obstacles.filter((obstacle) => getOverlapArea(reach, obstacle) > 0);
   for (const placement of listCandidates(points, frame)) {
-    const hiddenArea = getHiddenArea(placement, nearObstacles, frame);
+    const box = buildBox(getCenter(placement, frame), LEVEL_LABEL_SIZE);
+    const hiddenArea = getHiddenArea(box, nearObstacles, visibleBounds);
     if (hiddenArea === 0) return placement;
     if (hiddenArea < leastHiddenArea) [bestPlacement, leastHiddenArea] = [placement, hiddenArea];
   }
@@ -122,9 +127,14 @@ function findPlacement(points: Point[], obstacles: Bounds[], frame: Frame): Labe
 /** Returns the placement of each impact area's label, by the id of its shape. */
 export function placeLevelLabels(
   shapes: MapShape[],
-  { drawingSize, markerPoints, markerSize }: MapLayout,
+  { frame, canvas, markerPoints, markerSize }: MapLayout,
 ): Map<string, LabelPlacement> {
-  const frame = { left: 0, top: 0, ...drawingSize };
+  const visibleBounds = {
+    left: Math.max(0, frame.left),
+    top: Math.max(0, frame.top),
+    right: Math.min(canvas.width, frame.left + frame.width),
+    bottom: Math.min(canvas.height, frame.top + frame.height),
+  };
   const markerBoxes = toScreenPoints(markerPoints, frame).map((center) =>
     buildBox(center, { width: markerSize, height: markerSize }),
   );
@@ -136,7 +146,7 @@ export function placeLevelLabels(
   const obstacles = [...markerBoxes, ...textBoxes];
   const placements = new Map<string, LabelPlacement>();
   for (const { id, points } of shapes.filter(({ kind }) => kind === 'impact')) {
-    const placement = findPlacement(points, obstacles, frame);
+    const placement = findPlacement(points, obstacles, frame, visibleBounds);
     placements.set(id, placement);
     obstacles.push(buildBox(getCenter(placement, frame), LEVEL_LABEL_SIZE));
   }

@@ -13,8 +13,7 @@ import { FilePlaceholder } from '@/components/files/FilePlaceholder';
 import { useDrawingRaster } from '@/components/files/useDrawingRaster';
 import type { Drawing, Point } from '@/domain/entities';
 import type { LabelPlacement } from '@/domain/levelLabels';
-import type { Marker } from '@/domain/plotting';
-import { fitDrawing, type Frame, type Size } from '@/domain/viewport';
+import { fitDrawing, FITTED_VIEWPORT, getFrame, type Frame, type Size } from '@/domain/viewport';
 import { colors } from '@/theme/theme';
 
 import { toAccessibilityProps, type AssistiveAction } from './assistiveActions';
@@ -33,8 +32,8 @@ export interface CanvasState<Target> {
 
 interface DrawingCanvasProps<Target> extends MapContent, CanvasInteraction<Target> {
   drawing: Drawing;
-  /** The markers that `renderOverlay` draws. */
-  overlayMarkers?: Marker[];
+  /** The plots of those `markers` that `renderOverlay` draws. */
+  overlayPlotIds?: string[];
   /** The one of `shapes` that `renderUnderlay` draws. */
   underlayShapeId?: string;
   highlightedPartId?: string | null;
@@ -73,7 +72,7 @@ function ZoomableDrawing<Target>({
   canvas,
   markers,
   shapes,
-  overlayMarkers,
+  overlayPlotIds,
   underlayShapeId,
   highlightedPartId,
   isCompact,
@@ -124,13 +123,13 @@ function ZoomableDrawing<Target>({
             {...{
               markers,
               shapes,
-              overlayMarkers,
+              overlayPlotIds,
               underlayShapeId,
               frame,
               canvas,
-              fitted,
               highlightedPartId,
             }}
+            fittedFrame={getFrame(FITTED_VIEWPORT, layout)}
             hasCompactMarkers={isCompact}
             renderUnderlay={(levelPlacements) => renderUnderlay?.(state, levelPlacements)}
           />

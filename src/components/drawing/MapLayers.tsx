@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import { getVertex } from '@/domain/geometry';
-import { placeLevelLabels, type LabelPlacement } from '@/domain/levelLabels';
-import { getPlotPoint, type Marker } from '@/domain/plotting';
+import type { LabelPlacement } from '@/domain/levelLabels';
+import type { Marker } from '@/domain/plotting';
 import type { MapShape } from '@/domain/shapes';
 import type { Frame, Size } from '@/domain/viewport';
 import { colors } from '@/theme/theme';
 
-import { MARKER_SHAPE_SIZE } from './MarkerSymbol';
 import { PlacedMarker } from './PlacedMarker';
 import { hasLabel, ShapeLabel } from './ShapeLabel';
 import { ShapeLayer } from './ShapeLayer';
+import { useLevelPlacements } from './useLevelPlacements';
 
 const COMPACT_MARKER_SCALE = 0.75;
 
@@ -24,10 +24,10 @@ export interface MapContent {
 interface MapLayersProps extends MapContent {
   frame: DerivedValue<Frame>;
   canvas: Size;
-  /** The size of `frame` at the lowest zoom. */
-  fitted: Size;
-  /** Markers that another layer draws. Level labels avoid them too. */
-  overlayMarkers?: Marker[];
+  /** `frame` at the lowest zoom. */
+  fittedFrame: Frame;
+  /** The plots of those `markers` that another layer draws. Level labels avoid them too. */
+  overlayPlotIds?: string[];
   highlightedPartId?: string | null;
   hasCompactMarkers?: boolean;
   /** Multiplies the size of markers, labels and lines. */
@@ -48,8 +48,8 @@ export function MapLayers({
   shapes,
   frame,
   canvas,
-  fitted,
-  overlayMarkers = [],
+  fittedFrame,
+  overlayPlotIds = [],
   highlightedPartId,
   hasCompactMarkers,
   symbolScale = 1,
@@ -69,11 +69,13 @@ export function MapLayers({
     () => shapes.filter(({ id }) => id !== underlayShapeId),
     [shapes, underlayShapeId],
   );
+  const drawnMarkers = markers.filter(({ plot }) => !overlayPlotIds.includes(plot.id));
   const markerScale = hasCompactMarkers ? COMPACT_MARKER_SCALE : 1;
-  const levelPlacements = placeLevelLabels(shapes, {
-    drawingSize: { width: fitted.width / symbolScale, height: fitted.height / symbolScale },
-    markerPoints: [...markers, ...overlayMarkers].map(({ plot }) => getPlotPoint(plot)),
-    markerSize: MARKER_SHAPE_SIZE * markerScale,
+  const levelPlacements = useLevelPlacements(shapes, markers, {
+    fittedFrame,
+    canvas,
+    symbolScale,
+    markerScale,
   });
 
   return (
@@ -95,7 +97,7 @@ export function MapLayers({
             </View>
           );
         })}
-        {markers.map(({ plot, part }) => (
+        {drawnMarkers.map(({ plot, part }) => (
           <PlacedMarker
             key={plot.id}
             x={plot.x}

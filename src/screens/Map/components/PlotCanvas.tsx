@@ -65,8 +65,8 @@ export function PlotCanvas({ session, isReadOnly }: PlotCanvasProps) {
   return (
     <DrawingCanvas<string>
       drawing={drawing}
-      markers={markers.filter((marker) => !isEditable(marker))}
-      overlayMarkers={editableMarkers}
+      markers={markers}
+      overlayPlotIds={editableIds}
       shapes={shapes}
       highlightedPartId={currentPart?.id}
       focusPoint={session.focusPoint}
