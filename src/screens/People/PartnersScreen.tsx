@@ -36,7 +36,7 @@ export function PartnersScreen({ navigation }: ScreenProps<'Partners'>) {
         {partners.length === 0 && isLoading && <LoadingState />}
         {partners.length === 0 && !isLoading && (
           <EmptyState
-            icon="briefcase"
+            icon="truck"
             title={t('people.partners.emptyTitle')}
             message={t('people.partners.emptyMessage')}
           />
@@ -57,7 +57,7 @@ export function PartnersScreen({ navigation }: ScreenProps<'Partners'>) {
             {partners.map(({ company, users, projects }) => (
               <ListRow
                 key={company.id}
-                icon="briefcase"
+                icon="truck"
                 title={company.name}
                 subtitle={[
                   t('people.partners.userCount', { count: users.length }),

@@ -24,7 +24,7 @@ export function PartnerCard({ partner, onPress }: { partner: PartnerSummary; onP
     <Touchable onPress={onPress} style={styles.grow}>
       <Card isList style={styles.grow}>
         <ListRow
-          icon="briefcase"
+          icon="truck"
           title={company.name}
           trailing={<Icon name="chevron-right" size={18} color={colors.textSecondary} />}
         />

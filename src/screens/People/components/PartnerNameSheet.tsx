@@ -45,7 +45,7 @@ export function PartnerNameSheet({ company, onSaved, onClose }: PartnerNameSheet
         control={form.control}
         name="name"
         label={t('people.partners.name')}
-        icon="briefcase"
+        icon="truck"
         autoFocus
         enterKeyHint="done"
         onSubmitEditing={form.submit}

@@ -11,7 +11,7 @@ import { ListCard } from './ListCard';
 const ROLE_ICONS: Record<Role, IconName> = {
   admin: 'shield',
   surveyor: 'clipboard',
-  partner: 'briefcase',
+  partner: 'truck',
 };
 
 /** Says what each of `roles` may do. */
