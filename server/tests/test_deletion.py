@@ -153,6 +153,20 @@ def test_deleted_sample_can_be_entered_again(admin: Device, project: SurveyProje
     assert (sample["version"], sample["result"], sample["labName"]) == (3, "notDetected", None)
 
 
+def test_sample_entered_again_changes_no_other_sample_of_the_push(
+    admin: Device, project: SurveyProject
+) -> None:
+    admin.delete("sample", admin.create("sample", projectId=project.id, sampleId="S-1"))
+    other_id = admin.create("sample", projectId=project.id, sampleId="S-2", labName="Lab")
+
+    admin.apply(
+        project.build_create("sample", sampleId="S-1"),
+        build_change("sample", other_id, "update", {"method": "JIS A 1481-1"}),
+    )
+
+    assert admin.pull().records["sample"][other_id]["labName"] == "Lab"
+
+
 def test_create_does_not_replace_a_deleted_part(admin: Device, project: SurveyProject) -> None:
     admin.delete("part", project.part_id)
 

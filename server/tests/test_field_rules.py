@@ -75,6 +75,31 @@ def test_valid_fields_are_stored_unchanged(
     assert {name: record[name] for name in fields} == fields
 
 
+@pytest.mark.parametrize(("entity", "fields", "expected_field"), INVALID_FIELDS)
+def test_invalid_field_of_an_update_is_named(
+    admin: Device, project: SurveyProject, entity: str, fields: Json, expected_field: str
+) -> None:
+    create = project.build_create(entity)
+    admin.apply(create)
+
+    result = admin.update(entity, create["entityId"], **fields)
+
+    assert (result["status"], list(result["error"]["fields"])) == ("invalid", [expected_field])
+
+
+@pytest.mark.parametrize(("entity", "fields"), VALID_FIELDS)
+def test_valid_fields_of_an_update_are_stored_unchanged(
+    admin: Device, project: SurveyProject, entity: str, fields: Json
+) -> None:
+    create = project.build_create(entity)
+    admin.apply(create)
+    admin.update(entity, create["entityId"], **fields)
+
+    record = admin.pull().records[entity][create["entityId"]]
+
+    assert {name: record[name] for name in fields} == fields
+
+
 def test_rules_apply_to_the_merged_record(admin: Device, project: SurveyProject) -> None:
     admin.update("part", project.part_id, judgement="present", level=1)
 

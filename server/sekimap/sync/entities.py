@@ -2,14 +2,14 @@
 
 from dataclasses import dataclass
 from functools import cached_property
-from typing import Literal
+from typing import Any, Literal
 
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 from pydantic.alias_generators import to_camel
 
 from sekimap import models
 from sekimap.accounts.schemas import CompanyRecord, UserRecord
-from sekimap.sync import access, fields, records
+from sekimap.sync import access, fields, records, rules
 
 
 @dataclass(frozen=True)
@@ -42,6 +42,11 @@ class EditableEntity(Entity):
     model: type[models.EditableRecord]
     fields_schema: type[fields.Fields]
     references: tuple[Reference, ...] = ()
+    record_rules: tuple[rules.Rule, ...] = ()
+
+    @cached_property
+    def update_adapter(self) -> TypeAdapter[dict[str, Any]]:
+        return fields.build_update_adapter(self.fields_schema)
 
     @cached_property
     def belongs_to_project(self) -> bool:
@@ -54,6 +59,11 @@ class EditableEntity(Entity):
     @cached_property
     def parent_references(self) -> list[Reference]:
         return [reference for reference in self.references if reference.on_delete == "hide"]
+
+    @cached_property
+    def required_references(self) -> list[Reference]:
+        """The references whose target must not be deleted."""
+        return [reference for reference in self.references if reference.on_delete != "keep"]
 
     @cached_property
     def file_references(self) -> list[Reference]:
@@ -81,6 +91,7 @@ PROJECT = EditableEntity(
         Reference("client_id", models.Client, on_delete="restrict"),
         Reference("partner_company_ids", models.Company),
     ),
+    rules.PROJECT_RULES,
 )
 PART = EditableEntity(
     "part",
@@ -89,6 +100,7 @@ PART = EditableEntity(
     access.PLAN_ACCESS,
     fields.PartFields,
     (IN_PROJECT, Reference("surveyed_by", models.User)),
+    rules.PART_RULES,
 )
 DRAWING = EditableEntity(
     "drawing",
@@ -113,6 +125,7 @@ SHAPE = EditableEntity(
     access.FIELD_WORK_ACCESS,
     fields.ShapeFields,
     (IN_PROJECT, ON_DRAWING, Reference("part_id", models.Part)),
+    rules.SHAPE_RULES,
 )
 PHOTO = EditableEntity(
     "photo",
@@ -129,6 +142,7 @@ GOV_REPORT = EditableEntity(
     access.GOV_REPORT_ACCESS,
     fields.GovReportFields,
     (IN_PROJECT,),
+    rules.GOV_REPORT_RULES,
 )
 REPORT_FILE = EditableEntity(
     "reportFile",
@@ -145,6 +159,7 @@ SAMPLE = EditableEntity(
     access.FIELD_WORK_ACCESS,
     fields.SampleFields,
     (IN_PROJECT,),
+    rules.SAMPLE_RULES,
 )
 
 # An entity follows those that it references.
@@ -172,6 +187,6 @@ def list_dependents(target: EditableEntity) -> list[tuple[EditableEntity, Refere
     return [
         (entity, reference)
         for entity in EDITABLE_ENTITIES
-        for reference in entity.references
-        if reference.target is target.model and reference.on_delete != "keep"
+        for reference in entity.required_references
+        if reference.target is target.model
     ]

@@ -1,21 +1,14 @@
 """The fields of each entity that a device writes.
 
-A change is validated after merging it into the stored record, and these schemas are at least as
-strict as the tables' constraints, so a validated row cannot fail the batch's upsert.
+Together with `rules.py`, these schemas are at least as strict as the tables' constraints, so a
+validated row cannot fail the batch's write.
 """
 
 import unicodedata
-import uuid
 from typing import Annotated, Any
 
-from pydantic import (
-    AfterValidator,
-    BeforeValidator,
-    ConfigDict,
-    Field,
-    ValidationInfo,
-    field_validator,
-)
+from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field, TypeAdapter, with_config
+from typing_extensions import TypedDict
 
 from sekimap import enums, limits
 from sekimap.schemas import (
@@ -28,7 +21,6 @@ from sekimap.schemas import (
     RequestSchema,
     ShortText,
 )
-from sekimap.sync.geometry import Point, validate_geometry
 
 MAX_SAFE_INTEGER = 2**53 - 1
 
@@ -52,11 +44,6 @@ def reject_boolean(value: object) -> object:
     return value
 
 
-def get_record_id(info: ValidationInfo) -> str:
-    context: Any = info.context
-    return str(context["record_id"])
-
-
 Level = Annotated[enums.Level, BeforeValidator(reject_boolean)]
 Coordinate = Annotated[float, Field(ge=0, le=1)]
 # JSON has no tuples, so a point accepts a list.
@@ -67,9 +54,18 @@ NonNegativeNumber = Annotated[float, Field(ge=0)]
 
 
 class Fields(RequestSchema):
-    """A rule over two fields validates the later one, so that the error names that field."""
+    """Each field is validated on its own. A rule over several fields belongs in `rules.py`."""
 
     model_config = ConfigDict(extra="forbid", validate_default=True)
+
+
+def build_update_adapter(schema: type[Fields]) -> TypeAdapter[dict[str, Any]]:
+    """The adapter validates any subset of the schema's fields, and returns them by column name."""
+    annotations = {name: field.rebuild_annotation() for name, field in schema.model_fields.items()}
+    # A static type checker cannot evaluate a TypedDict whose keys are computed.
+    subset_type = TypedDict(schema.__name__, annotations, total=False)  # type: ignore[misc]
+    configured_type: Any = with_config(schema.model_config)(subset_type)
+    return TypeAdapter(configured_type)
 
 
 class ClientFields(Fields):
@@ -97,13 +93,6 @@ class ProjectFields(Fields):
         AfterValidator(remove_duplicates),
     ] = Field(default_factory=list)
 
-    @field_validator("survey_to")
-    @classmethod
-    def validate_survey_period(cls, survey_to: str | None, info: ValidationInfo) -> str | None:
-        if survey_to is not None and survey_to < info.data.get("survey_from", ""):
-            raise ValueError("must not precede surveyFrom")
-        return survey_to
-
 
 class PartFields(Fields):
     project_id: Id
@@ -126,20 +115,6 @@ class PartFields(Fields):
     quantity_unit: enums.QuantityUnit | None = None
     surveyed_by: Id | None = None
     surveyed_at: Instant | None = None
-
-    @field_validator("sample_count")
-    @classmethod
-    def validate_sampling(cls, sample_count: int, info: ValidationInfo) -> int:
-        if info.data.get("planned_action") == "sample" and sample_count < 1:
-            raise ValueError("must be at least 1 when plannedAction is sample")
-        return sample_count
-
-    @field_validator("level")
-    @classmethod
-    def validate_level(cls, level: int | None, info: ValidationInfo) -> int | None:
-        if level is None and info.data.get("judgement") in ("present", "deemedPresent"):
-            raise ValueError("is required when judgement is present or deemedPresent")
-        return level
 
 
 class DrawingFields(Fields):
@@ -173,20 +148,6 @@ class ShapeFields(Fields):
     level: Level | None = None
     stroke: Color
     fill: Color | None = None
-
-    @field_validator("points")
-    @classmethod
-    def validate_points(cls, points: list[Point], info: ValidationInfo) -> list[Point]:
-        if "kind" in info.data:
-            validate_geometry(info.data["kind"], points)
-        return points
-
-    @field_validator("text")
-    @classmethod
-    def validate_text(cls, text: str | None, info: ValidationInfo) -> str | None:
-        if info.data.get("kind") == "text" and not text:
-            raise ValueError("is required when kind is text")
-        return text
 
 
 class BoardText(Fields):
@@ -225,13 +186,6 @@ class GovReportFields(Fields):
         json_schema_extra={"additionalProperties": {"type": "string"}},
     )
 
-    @field_validator("project_id")
-    @classmethod
-    def validate_record_id(cls, project_id: str, info: ValidationInfo) -> str:
-        if project_id != get_record_id(info):
-            raise ValueError("must equal entityId")
-        return project_id
-
 
 class ReportFileFields(Fields):
     project_id: Id
@@ -250,12 +204,3 @@ class SampleFields(Fields):
     method: ShortText | None = None
     lab_name: ShortText | None = None
     analysed_on: CalendarDate | None = None
-
-    @field_validator("sample_id")
-    @classmethod
-    def validate_record_id(cls, sample_id: str, info: ValidationInfo) -> str:
-        if "project_id" in info.data:
-            expected_id = uuid.uuid5(uuid.UUID(info.data["project_id"]), sample_id)
-            if get_record_id(info) != str(expected_id):
-                raise ValueError("entityId must be the UUIDv5 of sampleId in namespace projectId")
-        return sample_id

@@ -23,6 +23,7 @@ from sekimap.sync.entities import (
 from sekimap.sync.numbering import PartNumbering, ReportFileNumbering
 from sekimap.sync.references import References
 from sekimap.sync.rows import Row
+from sekimap.sync.rules import find_rule_errors
 from sekimap.sync.schemas import Change, DeletePayload
 from sekimap.sync.working_set import WorkingSet, list_ids
 
@@ -78,12 +79,17 @@ class ChangeApplier:
         row = self._build_new_row(entity, change)
         if existing_row is not None:
             row |= {"version": existing_row["version"], "project_id": existing_row["project_id"]}
-        row = self._merge(entity, row, change)
+        payload = get_writable_payload(change)
+        if entity.belongs_to_project:
+            payload.setdefault("projectId", row["project_id"])
+        values = entity.fields_schema.model_validate(payload).model_dump()
+        self._check_values(entity, row, values)
+        row |= values
         if entity is PART:
             row["part_number"] = self.part_numbering.add(row)
         if entity is REPORT_FILE:
             row["version"] = self.report_file_numbering.add(row) - 1
-        version = self._save(entity, row | {"is_deleted": False})
+        version = self._save(entity, row, row | {"is_deleted": False})
         is_renumbered = entity is PART and row["part_number"] != change.payload["partNumber"]
         return Outcome(version, includes_record=is_renumbered or entity is REPORT_FILE)
 
@@ -92,7 +98,7 @@ class ChangeApplier:
             raise ApiError(ErrorCode.RECORD_DELETED)
         self._check_parents_live(entity, row)
         check_version(change, row)
-        return Outcome(self._save(entity, self._merge(entity, row, change)))
+        return Outcome(self._save(entity, row, self._validate_update(entity, change, row)))
 
     def _delete(self, entity: EditableEntity, change: Change, row: Row) -> Outcome:
         includes_record = entity is PROJECT
@@ -109,20 +115,20 @@ class ChangeApplier:
         if entity is PART:
             self.part_numbering.remove(row)
         flag: Row = {"archived_at": self.now} if entity is PROJECT else {"is_deleted": True}
-        return Outcome(self._save(entity, row | flag), includes_record)
+        return Outcome(self._save(entity, row, flag), includes_record)
 
     def _restore(self, entity: EditableEntity, change: Change, row: Row) -> Outcome:
         # A restore without fields overwrites nothing, so it needs no version check.
         if change.payload:
             check_version(change, row)
-        restored_row = self._merge(entity, row, change)
+        values = self._validate_update(entity, change, row)
         if not change.payload and not is_removed(row):
             return Outcome(row["version"], includes_record=True)
 
         if entity is PART and row["is_deleted"]:
             self.part_numbering.restore(row)
         flag: Row = {"archived_at": None} if entity is PROJECT else {"is_deleted": False}
-        return Outcome(self._save(entity, restored_row | flag), includes_record=True)
+        return Outcome(self._save(entity, row, values | flag), includes_record=True)
 
     def _build_new_row(self, entity: EditableEntity, change: Change) -> Row:
         """Authorizes a create, and returns the columns that its payload does not provide."""
@@ -154,24 +160,23 @@ class ChangeApplier:
         if not has_access or not entity.access_rule.can_write(self.user, change.op, row):
             raise ApiError(ErrorCode.FORBIDDEN)
 
-    def _merge(self, entity: EditableEntity, row: Row, change: Change) -> Row:
-        """Returns a validated copy of `row` with the payload's fields."""
-        values: dict[str, Any] = {
-            field_name: row[column_name]
-            for field_name, column_name in entity.column_names_by_field.items()
-            if column_name in row
-        }
-        values |= {key: value for key, value in change.payload.items() if key not in IGNORED_FIELDS}
-        fields = entity.fields_schema.model_validate(values, context={"record_id": row["id"]})
-        merged_row = row | fields.model_dump()
+    def _validate_update(self, entity: EditableEntity, change: Change, row: Row) -> Row:
+        """Returns the payload's values by column name."""
+        values = entity.update_adapter.validate_python(get_writable_payload(change))
+        self._check_values(entity, row, values)
+        return values
 
+    def _check_values(self, entity: EditableEntity, row: Row, values: Row) -> None:
+        """Checks the record that results from merging the validated `values` into `row`."""
+        merged_row = row | values
+        if rule_errors := find_rule_errors(entity.record_rules, merged_row):
+            raise ApiError(ErrorCode.INVALID, rule_errors)
         for field_name, column_name in IMMUTABLE_FIELDS.items():
             if column_name in row and merged_row[column_name] != row[column_name]:
                 raise ApiError(ErrorCode.INVALID, {field_name: "cannot change"})
         self.references.check_no_refused_parent(entity, merged_row)
-        self.references.check_targets(entity, merged_row)
+        self.references.check_targets(entity, merged_row, values)
         self._check_parents_live(entity, merged_row)
-        return merged_row
 
     def _check_parents_live(self, entity: EditableEntity, row: Row) -> None:
         deleted_parents = self.references.list_deleted_parents(entity, row)
@@ -186,12 +191,16 @@ class ChangeApplier:
             and not self.references.list_deleted_parents(child_entity, child)
         ]
 
-    def _save(self, entity: EditableEntity, row: Row) -> int:
+    def _save(self, entity: EditableEntity, row: Row, values: Row) -> int:
         version: int = row["version"] + 1
         metadata = {"version": version, "updated_at": self.now, "updated_by": self.user.id}
-        self.references.reserve_file_keys(entity, row)
-        self.working_set.put(entity.model, row | metadata)
+        self.references.reserve_file_keys(entity, row, values)
+        self.working_set.put(entity.model, row["id"], values | metadata)
         return version
+
+
+def get_writable_payload(change: Change) -> dict[str, Any]:
+    return {name: value for name, value in change.payload.items() if name not in IGNORED_FIELDS}
 
 
 def check_version(change: Change, row: Row) -> None:

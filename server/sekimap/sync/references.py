@@ -35,28 +35,30 @@ class References:
                 return str(parent["project_id"])
         return None
 
-    def check_targets(self, entity: EditableEntity, row: Row) -> None:
+    def check_targets(self, entity: EditableEntity, row: Row, values: Row) -> None:
+        """Checks the ids in `values`. The other ids of `row` were checked when they were stored."""
         for reference in entity.references:
-            for target_id in list_valid_ids(row[reference.column_name]):
-                if not self._is_valid_target(reference, target_id, row):
-                    raise build_reference_error(ErrorCode.INVALID_REFERENCE, reference)
+            if reference.column_name in values:
+                for target_id in list_valid_ids(values[reference.column_name]):
+                    if not self._is_valid_target(reference, target_id, row):
+                        raise build_reference_error(ErrorCode.INVALID_REFERENCE, reference)
 
     def list_deleted_parents(self, entity: EditableEntity, row: Row) -> list[dict[str, str]]:
         deleted_parents = []
-        for reference in entity.references:
-            if reference.on_delete != "keep":
-                parent = self.working_set.get(reference.target, row[reference.column_name])
-                if parent and parent["is_deleted"]:
-                    parent_entity = ENTITY_BY_MODEL[reference.target]
-                    deleted_parents.append({"entity": parent_entity.name, "id": parent["id"]})
+        for reference in entity.required_references:
+            parent = self.working_set.get(reference.target, row[reference.column_name])
+            if parent and parent["is_deleted"]:
+                parent_entity = ENTITY_BY_MODEL[reference.target]
+                deleted_parents.append({"entity": parent_entity.name, "id": parent["id"]})
         return deleted_parents
 
-    def reserve_file_keys(self, entity: EditableEntity, row: Row) -> None:
+    def reserve_file_keys(self, entity: EditableEntity, row: Row, values: Row) -> None:
         for reference in entity.file_references:
-            file_key = row[reference.column_name]
-            if self.working_set.get(StoredFile, file_key) is None:
+            file_key = values.get(reference.column_name)
+            if file_key and self.working_set.get(StoredFile, file_key) is None:
                 self.working_set.put(
                     StoredFile,
+                    file_key,
                     {
                         "id": file_key,
                         "owner_company_id": row["owner_company_id"],

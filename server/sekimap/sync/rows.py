@@ -1,7 +1,7 @@
 """Bulk reads and writes of rows as dictionaries. A write sends its rows as one JSON document."""
 
-from collections.abc import Collection
-from functools import cache
+from collections.abc import Collection, Iterable
+from functools import cache, lru_cache
 from typing import Any
 
 from pydantic_core import to_json
@@ -35,6 +35,9 @@ from sekimap.models import Base
 # Column names mapped to JSON values.
 Row = dict[str, Any]
 
+# Bounds the statements whose columns depend on a request.
+STATEMENT_CACHE_SIZE = 256
+
 
 def match_ids(column: Any, ids: Collection[str]) -> ColumnElement[bool]:
     """Binds `ids` as one array parameter, which is faster than an IN list of that length.
@@ -59,23 +62,28 @@ def select_json_value(column: Column[Any]) -> ColumnElement[Any]:
     return column
 
 
-@cache
-def build_bulk_select(table: Table) -> Select[Any]:
-    return select(*map(select_json_value, table.columns))
+@lru_cache(STATEMENT_CACHE_SIZE)
+def build_bulk_select(table: Table, column_names: tuple[str, ...]) -> Select[Any]:
+    return select(*(select_json_value(table.c[name]) for name in column_names))
 
 
-def read_rows(model: type[Base], *conditions: ColumnElement[bool]) -> list[Row]:
+def read_rows(
+    model: type[Base], *conditions: ColumnElement[bool], column_names: Iterable[str] | None = None
+) -> list[Row]:
+    """Reads every column unless `column_names` is given."""
     table = model.__table__
-    names = table.columns.keys()
-    result = db.session.connection().execute(build_bulk_select(table).where(*conditions))
-    return [dict(zip(names, values, strict=True)) for values in result]
+    names = tuple(sorted(column_names or table.columns.keys()))
+    result = db.session.connection().execute(build_bulk_select(table, names).where(*conditions))
+    return [dict(zip(names, values, strict=True)) for values in result.all()]
 
 
 def build_row_source(table: Table) -> TableValuedAlias:
-    """Takes the parameter `rows_json`. A column that a row lacks becomes null."""
-    document = cast(bindparam("rows_json", type_=Text), JSON)
-    source = func.json_populate_recordset(literal_column(f"NULL::{table.name}"), document)
-    return source.table_valued(*table.columns.keys())
+    """Takes the parameter `rows_json`. A column that a row lacks comes from `shared_json`."""
+    shared_values, rows = (
+        cast(bindparam(name, type_=Text), JSON) for name in ("shared_json", "rows_json")
+    )
+    shared_row = func.json_populate_record(literal_column(f"NULL::{table.name}"), shared_values)
+    return func.json_populate_recordset(shared_row, rows).table_valued(*table.columns.keys())
 
 
 @cache
@@ -93,45 +101,54 @@ def build_bulk_upsert(table: Table) -> Insert:
     ).execution_options(preserve_rowcount=True)
 
 
-def build_bulk_update(table: Table, column_names: list[str]) -> Update:
+@lru_cache(STATEMENT_CACHE_SIZE)
+def build_bulk_update(table: Table, column_names: tuple[str, ...]) -> Update:
     source = build_row_source(table)
     values = {name: source.c[name] for name in column_names}
     return update(table).where(table.c.id == source.c.id).values(values)
 
 
-def execute_with_rows(statement: Insert | Update, rows: list[Row]) -> int:
-    """Returns the number of rows written."""
+def execute_with_rows(statement: Insert | Update, rows: list[Row], column_names: list[str]) -> int:
+    """Returns the number of rows written.
+
+    A value that all rows share is sent once, because PostgreSQL parses JSON slowly.
+    """
     if not rows:
         return 0
-    parameters = {"rows_json": to_json(rows).decode()}
+    columns = {name: [row[name] for row in rows] for name in column_names}
+    shared_values = {
+        name: values[0] for name, values in columns.items() if values.count(values[0]) == len(rows)
+    }
+    varying_names = [name for name in column_names if name not in shared_values]
+    varying_rows = [{name: row[name] for name in varying_names} for row in rows]
+    parameters = {
+        "shared_json": to_json(shared_values).decode(),
+        "rows_json": to_json(varying_rows).decode(),
+    }
     return db.session.connection().execute(statement, parameters).rowcount
 
 
+def execute_insert(statement: Insert, rows: list[Row]) -> int:
+    """A column that a row lacks becomes null."""
+    null_row = dict.fromkeys(statement.table.columns.keys())
+    return execute_with_rows(statement, [null_row | row for row in rows], list(null_row))
+
+
 def insert_rows(model: type[Base], rows: list[Row]) -> None:
-    execute_with_rows(build_bulk_insert(model.__table__), rows)
+    execute_insert(build_bulk_insert(model.__table__), rows)
 
 
 def upsert_rows(model: type[Base], rows: list[Row]) -> None:
     """Writes the rows of one company, whose counter the transaction has locked."""
-    if execute_with_rows(build_bulk_upsert(model.__table__), rows) != len(rows):
+    if execute_insert(build_bulk_upsert(model.__table__), rows) != len(rows):
         # Another company created one of these ids meanwhile. A retry refuses only that change.
         raise ApiError(ErrorCode.UNAVAILABLE)
 
 
-def update_rows(model: type[Base], changes: list[tuple[Row, Row]]) -> None:
-    """Replaces each stored row with its successor. Sends only the columns that differ in a pair."""
-    if not changes:
-        return
-    column_names = sorted(
-        {
-            name
-            for stored_row, row in changes
-            for name, stored_value in stored_row.items()
-            if row.get(name) != stored_value
-        }
-    )
-    sent_names = ["id", *column_names]
-    rows = [{name: row.get(name) for name in sent_names} for _, row in changes]
-    if execute_with_rows(build_bulk_update(model.__table__, column_names), rows) != len(rows):
+def update_rows(model: type[Base], rows: list[Row], column_names: Iterable[str]) -> None:
+    """Writes only the columns in `column_names`, which each row must have."""
+    names = tuple(sorted({*column_names} - {"id"}))
+    statement = build_bulk_update(model.__table__, names)
+    if execute_with_rows(statement, rows, ["id", *names]) != len(rows):
         # A row was removed after it was read. A retry refuses only that change.
         raise ApiError(ErrorCode.UNAVAILABLE)
