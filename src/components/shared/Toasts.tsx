@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Toaster, type ToasterProps } from 'sonner-native';
 import { useStore } from 'zustand';
 
 import { headerLayoutStore, type HeaderLayout } from '@/store/headerLayoutStore';
-import { MAX_FONT_SCALE, radius, shadows, sizes, spacing, typography } from '@/theme/theme';
+import { sizes, spacing } from '@/theme/theme';
 
 import { Button } from './Button';
-import { TOAST_GAP, useToastStack } from './useToastStack';
+import { ToastStack } from './ToastStack';
+import { useToastHeights } from './useToastHeights';
 
 /** The `toasterId` of a toast with a description or a button, which never covers the sync bar. */
 export const BELOW_HEADER_TOASTER_ID = 'belowHeader';
@@ -37,37 +37,28 @@ function useHeaderLayout(): HeaderLayout {
  */
 export function Toasts() {
   const { syncBar, bottom } = useHeaderLayout();
-  const detailedStack = useToastStack();
-  const plainStack = useToastStack();
+  const detailedStack = useToastHeights();
+  const plainStack = useToastHeights();
   // The peak height keeps a toast in place when the one beside it disappears.
   const isOverSyncBar = plainStack.peakHeight <= OVERHANG.top + syncBar.height + OVERHANG.bottom;
-
-  function getToasterProps({ backgroundComponent }: typeof plainStack): ToasterProps {
-    return {
-      theme: 'dark',
-      position: 'top-center',
-      visibleToasts: 2,
-      gap: TOAST_GAP,
-      maxFontSizeMultiplier: MAX_FONT_SCALE,
-      positionerStyle: { left: syncBar.x, width: syncBar.width },
-      toastOptions: {
-        backgroundComponent,
-        style: { ...styles.toast, minHeight: syncBar.height + 2 * OVERHANG.top },
-        toastContentStyle: styles.row,
-        textContainerStyle: styles.content,
-        titleStyle: styles.title,
-        descriptionStyle: styles.description,
-        buttonsStyle: styles.buttons,
-      },
-    };
-  }
+  const column = {
+    left: syncBar.x,
+    width: syncBar.width,
+    minToastHeight: syncBar.height + 2 * OVERHANG.top,
+  };
 
   return (
     <>
-      <Toaster {...getToasterProps(detailedStack)} id={BELOW_HEADER_TOASTER_ID} offset={bottom} />
-      <Toaster
-        {...getToasterProps(plainStack)}
-        offset={isOverSyncBar ? syncBar.y - OVERHANG.top : bottom + detailedStack.occupiedHeight}
+      <ToastStack
+        {...column}
+        toasterId={BELOW_HEADER_TOASTER_ID}
+        top={bottom}
+        onHeightChange={detailedStack.onHeightChange}
+      />
+      <ToastStack
+        {...column}
+        top={isOverSyncBar ? syncBar.y - OVERHANG.top : bottom + detailedStack.occupiedHeight}
+        onHeightChange={plainStack.onHeightChange}
       />
     </>
   );
@@ -81,16 +72,5 @@ export function renderToastAction(label: string, onPress: () => void): ReactElem
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    marginHorizontal: 0,
-    paddingVertical: spacing.sm + 2,
-    borderRadius: radius.card,
-    ...shadows.floating,
-  },
-  row: { gap: spacing.md },
-  content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  title: { ...typography.strong, flex: 1 },
-  description: { ...typography.caption, width: '100%', marginTop: 0 },
-  buttons: { marginTop: 0, marginLeft: 'auto' },
   action: { paddingHorizontal: spacing.lg },
 });
