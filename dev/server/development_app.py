@@ -1,6 +1,5 @@
 """The server's dev entry: the production app, migrated, and open to the browser preview."""
 
-import gc
 import logging
 import os
 
@@ -14,6 +13,7 @@ from sqlalchemy import func, select
 from sekimap.app import create_app
 from sekimap.config import load_config
 from sekimap.database import db, verify_connection
+from sekimap.garbage_collection import configure_garbage_collection
 from sekimap.tasks import get_celery
 
 LOOPBACK_ORIGIN_PATTERN = r"^http://(localhost|127\.0\.0\.1):\d+$"
@@ -60,5 +60,5 @@ def create_development_app() -> Flask:
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
     verify_connection(app)
     migrate_database(app)
-    gc.freeze()  # As sekimap.wsgi does.
+    configure_garbage_collection()
     return app
