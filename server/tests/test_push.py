@@ -150,6 +150,8 @@ def test_stored_results_are_private_to_their_user(admin: Device, surveyor: Devic
         ({"payload": {"name": ["list"]}}, "name"),
         ({"payload": {"name": "a", "\x00": 1}}, "\\x00"),
         ({"baseVersion": 2**40}, "baseVersion"),
+        ({"baseVersion": "0"}, "baseVersion"),
+        ({"payload": []}, "payload"),
     ],
 )
 def test_malformed_change_blocks_no_other(

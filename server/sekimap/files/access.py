@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sekimap.database import db
 from sekimap.errors import ApiError, ErrorCode
 from sekimap.models import Project, StoredFile, User
-from sekimap.sync.access import can_write_to_project, select_readable_projects
+from sekimap.sync.access import Writer, can_write_to_project, select_readable_projects
 from sekimap.sync.entities import EDITABLE_ENTITIES
 from sekimap.sync.projection import build_read_condition
 from sekimap.sync.rows import read_rows
@@ -14,7 +14,7 @@ from sekimap.sync.rows import read_rows
 
 def authorize_upload(user: User, project_id: str) -> None:
     projects = read_rows(Project, Project.id == project_id)
-    if not projects or not can_write_to_project(user, projects[0]):
+    if not projects or not can_write_to_project(Writer.from_user(user), projects[0]):
         raise ApiError(ErrorCode.FORBIDDEN)
 
 

@@ -2,11 +2,11 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from typing import Any
+from typing import Any, Self
 
 from sqlalchemy import BindParameter, ColumnElement, Select, and_, false, or_, select, true
 
-from sekimap.enums import Operation
+from sekimap.enums import Operation, Role
 from sekimap.models import Client, Company, Project, ReportFile, User
 from sekimap.sync.rows import Row
 
@@ -26,6 +26,21 @@ Reader = User | ReaderParameters
 
 
 @dataclass(frozen=True)
+class Writer:
+    """A copy of a user's columns, which a push reads for each change. ORM attributes are slow."""
+
+    id: str
+    role: Role
+    is_partner: bool
+    company_id: str
+    owner_company_id: str
+
+    @classmethod
+    def from_user(cls, user: User) -> Self:
+        return cls(user.id, user.role, user.is_partner, user.company_id, user.owner_company_id)
+
+
+@dataclass(frozen=True)
 class AccessRule:
     """Admins and surveyors read every row of their company; no one reads another company's.
 
@@ -34,7 +49,7 @@ class AccessRule:
     """
 
     build_partner_condition: Callable[[Reader], Condition]
-    can_write: Callable[[User, Operation, Row], bool]
+    can_write: Callable[[Writer, Operation, Row], bool]
 
 
 def select_readable_projects(reader: Reader, column_name: str = "id") -> Select[Any]:
@@ -47,7 +62,7 @@ def select_readable_projects(reader: Reader, column_name: str = "id") -> Select[
     )
 
 
-def can_write_to_project(user: User, project: Row) -> bool:
+def can_write_to_project(user: Writer, project: Row) -> bool:
     """An archived project still accepts the work that its members and partners had queued."""
     if project["owner_company_id"] != user.owner_company_id:
         return False
@@ -74,21 +89,21 @@ def build_project_condition(partner: Reader) -> Condition:
     return Project.id.in_(select_readable_projects(partner))
 
 
-def can_write_project(user: User, operation: Operation, _row: Row) -> bool:
+def can_write_project(user: Writer, operation: Operation, _row: Row) -> bool:
     if operation in ("delete", "restore"):
         return user.role == "admin"
     return not user.is_partner
 
 
-def can_write_plan(user: User, operation: Operation, row: Row) -> bool:
+def can_write_plan(user: Writer, operation: Operation, row: Row) -> bool:
     return not user.is_partner or operation != "delete" or row["created_by"] == user.id
 
 
-def can_write_gov_report(user: User, operation: Operation, _row: Row) -> bool:
+def can_write_gov_report(user: Writer, operation: Operation, _row: Row) -> bool:
     return not user.is_partner and operation in ("create", "update")
 
 
-def can_write_report_file(user: User, operation: Operation, row: Row) -> bool:
+def can_write_report_file(user: Writer, operation: Operation, row: Row) -> bool:
     return operation == "create" and (not user.is_partner or row.get("kind") == "exchange")
 
 

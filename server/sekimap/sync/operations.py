@@ -9,8 +9,8 @@ from typing import Any, NamedTuple
 from pydantic import ValidationError
 
 from sekimap.errors import ApiError, ErrorCode, convert_validation_error
-from sekimap.models import Project, User
-from sekimap.sync.access import can_write_to_project
+from sekimap.models import Project
+from sekimap.sync.access import Writer, can_write_to_project
 from sekimap.sync.entities import (
     CLIENT,
     ENTITY_BY_NAME,
@@ -42,7 +42,7 @@ class Outcome(NamedTuple):
 
 
 class ChangeApplier:
-    def __init__(self, user: User, changes: list[Change]) -> None:
+    def __init__(self, user: Writer, changes: list[Change]) -> None:
         self.user = user
         self.now = datetime.now(UTC).isoformat()
         self.working_set = WorkingSet(changes)

@@ -2,12 +2,13 @@
 
 from typing import Any
 
-from pydantic import ValidationError
+from pydantic import TypeAdapter, ValidationError
 
 from sekimap.database import db
 from sekimap.errors import ApiError, ErrorCode, convert_validation_error
 from sekimap.models import User
 from sekimap.sync import results as change_results
+from sekimap.sync.access import Writer
 from sekimap.sync.audience import find_affected_partner_ids
 from sekimap.sync.cursors import get_latest_cursor, resolve_cursor
 from sekimap.sync.entities import ENTITY_BY_NAME
@@ -18,6 +19,8 @@ from sekimap.sync.schemas import Change, MalformedChange, PushRequest
 from sekimap.sync.signals import records_changed
 from sekimap.sync.visibility import renew_children, update_partner_access
 
+CHANGE_ADAPTER = TypeAdapter(Change)
+
 
 def push_changes(user: User, request: PushRequest) -> list[dict[str, Any]]:
     """Commits the acceptable changes, and returns a `ChangeResult` for each change."""
@@ -26,7 +29,7 @@ def push_changes(user: User, request: PushRequest) -> list[dict[str, Any]]:
         resolve_cursor(request.cursor, get_latest_cursor(user.owner_company_id))
 
     changes = [change for change in request.changes if isinstance(change, Change)]
-    applier = ChangeApplier(user, changes)
+    applier = ChangeApplier(Writer.from_user(user), changes)
     results = apply_new_changes(applier, changes)
     applier.working_set.write(user.owner_company_id)
     renew_children(user.owner_company_id, applier.working_set)
@@ -51,13 +54,18 @@ def push_changes(user: User, request: PushRequest) -> list[dict[str, Any]]:
 
 def apply_new_changes(applier: ChangeApplier, changes: list[Change]) -> dict[str, Row]:
     """Returns results by change id. A change that was pushed before keeps its first result."""
-    results = change_results.load_results(applier.user, changes)
+    results = change_results.load_results(applier.user.id, changes)
     results_to_store: dict[str, Row] = {}
     for change in changes:
         model = ENTITY_BY_NAME[change.entity].model
         if change.id not in results:
             try:
-                result = {"status": "applied", **applier.apply(change)._asdict()}
+                version, includes_record = applier.apply(change)
+                result = {
+                    "status": "applied",
+                    "version": version,
+                    "includes_record": includes_record,
+                }
                 results_to_store[change.id] = result
             except ApiError as error:
                 stored_row = applier.working_set.get(model, change.entity_id)
@@ -68,14 +76,14 @@ def apply_new_changes(applier: ChangeApplier, changes: list[Change]) -> dict[str
             results[change.id] = result
         if change.op == "create" and results[change.id]["status"] != "applied":
             applier.references.refused_creates.add((model, change.entity_id))
-    change_results.store_results(applier.user, results_to_store)
+    change_results.store_results(applier.user.id, results_to_store)
     return results
 
 
 def refuse_malformed_change(change: MalformedChange) -> Row:
     error = ApiError(ErrorCode.INVALID)
     try:
-        Change.model_validate({"id": change.id, **(change.model_extra or {})})
+        CHANGE_ADAPTER.validate_python({"id": change.id, **(change.model_extra or {})})
     except ValidationError as validation_error:
         error = convert_validation_error(validation_error)
     return change_results.build_refusal(error)

@@ -1,7 +1,8 @@
 """Checks that the ids in a record belong to its company and project."""
 
 from sekimap.errors import ApiError, ErrorCode
-from sekimap.models import Base, Company, StoredFile, User
+from sekimap.models import Base, Company, StoredFile
+from sekimap.sync.access import Writer
 from sekimap.sync.entities import ENTITY_BY_MODEL, GOV_REPORT, EditableEntity, Reference
 from sekimap.sync.rows import Row
 from sekimap.sync.schemas import Change
@@ -9,7 +10,7 @@ from sekimap.sync.working_set import WorkingSet, list_ids, list_valid_ids
 
 
 class References:
-    def __init__(self, user: User, working_set: WorkingSet) -> None:
+    def __init__(self, user: Writer, working_set: WorkingSet) -> None:
         self.user = user
         self.working_set = working_set
         self.refused_creates: set[tuple[type[Base], str]] = set()

@@ -30,18 +30,17 @@ def build_refusal(error: ApiError, stored_row: Row | None = None) -> Row:
     }
 
 
-def load_results(user: User, changes: list[Change]) -> dict[str, Row]:
+def load_results(user_id: str, changes: list[Change]) -> dict[str, Row]:
     change_ids = [change.id for change in changes]
     rows = read_rows(
         AppliedChange,
-        AppliedChange.user_id == user.id,
+        AppliedChange.user_id == user_id,
         match_ids(AppliedChange.change_id, change_ids),
     )
     return {row["change_id"]: row for row in rows}
 
 
-def store_results(user: User, results: dict[str, Row]) -> None:
-    user_id = user.id
+def store_results(user_id: str, results: dict[str, Row]) -> None:
     rows = [
         result | {"user_id": user_id, "change_id": change_id}
         for change_id, result in results.items()

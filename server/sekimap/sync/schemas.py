@@ -5,6 +5,7 @@ from functools import reduce
 from typing import TYPE_CHECKING, Annotated, Any, Literal
 
 from pydantic import ConfigDict, Field, create_model
+from pydantic.dataclasses import dataclass
 from pydantic.json_schema import SkipJsonSchema
 
 from sekimap.enums import ChangeStatus, Operation
@@ -29,13 +30,15 @@ CursorText = Annotated[str, Field(pattern=CURSOR_PATTERN)]
 Omitted = SkipJsonSchema[None]
 
 
-class Change(RequestSchema):
+# A dataclass is cheaper to build than a model. In strict mode it would refuse a dictionary.
+@dataclass(config=RequestSchema.model_config | ConfigDict(strict=False), slots=True, kw_only=True)
+class Change:
     id: Id
     entity: EntityName
     entity_id: Id
     op: Operation
     payload: dict[str, Any] = Field(default_factory=dict)
-    base_version: Annotated[int, Field(ge=0, le=MAX_INTEGER)]
+    base_version: Annotated[int, Field(ge=0, le=MAX_INTEGER, strict=True)]
 
 
 class MalformedChange(RequestSchema):
