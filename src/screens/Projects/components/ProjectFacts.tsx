@@ -9,7 +9,7 @@ import { isCompanyMember } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { useRecord } from '@/hooks/useRecord';
-import { formatDate, formatNumber } from '@/i18n/format';
+import { formatDate, formatNumber, preventLineBreaks } from '@/i18n/format';
 import { useLanguage } from '@/i18n/LanguageProvider';
 import { listCompanies } from '@/repositories/directory';
 import { spacing } from '@/theme/theme';
@@ -41,8 +41,8 @@ export function ProjectFacts({ project, hasStatus }: { project: Project; hasStat
     [
       t('projects.surveyPeriod'),
       t('projects.period', {
-        from: formatDate(language, project.surveyFrom),
-        to: project.surveyTo ? formatDate(language, project.surveyTo) : '',
+        from: preventLineBreaks(formatDate(language, project.surveyFrom)),
+        to: project.surveyTo ? preventLineBreaks(formatDate(language, project.surveyTo)) : '',
       }),
     ],
     [

@@ -15,7 +15,7 @@ import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { isProjectReadOnly } from '@/domain/permissions';
 import { useAction } from '@/hooks/useAction';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { formatDateTime } from '@/i18n/format';
+import { formatNarrowDateTime } from '@/i18n/format';
 import { useLanguage } from '@/i18n/LanguageProvider';
 import { useServices } from '@/platform/ServicesContext';
 import { toSafeFileName } from '@/reports/files/exportFile';
@@ -61,7 +61,7 @@ export function ExchangeSection({ project }: { project: Project }) {
     uploaderName = t('exchange.otherUploader'),
     createdAt,
   }: ExchangedFile): string {
-    return `${uploaderName} · ${formatDateTime(language, createdAt, clock.now())}`;
+    return `${uploaderName} · ${formatNarrowDateTime(language, createdAt, clock.now())}`;
   }
 
   function formatVersion({ version }: ExchangedFile): string {
