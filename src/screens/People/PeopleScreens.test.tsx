@@ -249,6 +249,16 @@ describe('on a tablet', () => {
     expect(screen.queryByText('No open invitations')).toBeNull();
   });
 
+  test('an offline admin who never fetched invitations is not told that there are none', async () => {
+    const app = await renderApp({ isTablet: true });
+    await app.setOnline(false);
+
+    await openFromMenu('Members');
+
+    await screen.findByText('Permissions');
+    expect(screen.queryByText('No open invitations')).toBeNull();
+  });
+
   test('inviting is disabled while offline', async () => {
     const app = await renderApp({ isTablet: true });
     await openFromMenu('Members');

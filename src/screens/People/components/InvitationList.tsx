@@ -10,10 +10,9 @@ import { Notice } from '@/components/shared/Notice';
 import { ActionSheet } from '@/components/shared/overlay/ActionSheet';
 import { useConfirm } from '@/components/shared/overlay/ConfirmProvider';
 import { SectionHeader } from '@/components/shared/SectionHeader';
-import { isAdmin } from '@/domain/permissions';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsTablet } from '@/hooks/useIsTablet';
-import { formatDate } from '@/i18n/format';
+import { formatDate, preventLineBreaks } from '@/i18n/format';
 import { useLanguage } from '@/i18n/LanguageProvider';
 import { useSyncStatus } from '@/store/useSyncStatus';
 import { colors, type Tone } from '@/theme/theme';
@@ -29,10 +28,16 @@ const STATUS_APPEARANCE: Record<Invitation['status'], { icon: IconName; tone: To
   expired: { icon: 'alert-triangle', tone: 'warning' },
 };
 
-export function InvitationList({ invitations, isLoading, hasFailed, reload }: InvitationsState) {
+export function InvitationList({
+  invitations,
+  isKnown,
+  isLoading,
+  hasFailed,
+  reload,
+}: InvitationsState) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const { api, user } = useAccount();
+  const { api } = useAccount();
   const isTablet = useIsTablet();
   const confirm = useConfirm();
   const isOnline = useSyncStatus((status) => status.isOnline);
@@ -54,11 +59,11 @@ export function InvitationList({ invitations, isLoading, hasFailed, reload }: In
   });
 
   function describeInvitation({ role, status, expiresAt }: Invitation): string {
-    const date = formatDate(language, expiresAt);
+    const date = preventLineBreaks(formatDate(language, expiresAt));
     return `${t(`role.${role}`)} · ${t(`people.invitations.status.${status}`, { date })}`;
   }
 
-  const hasEmptyRow = isTablet && isAdmin(user) && !hasFailed && invitations.length === 0;
+  const hasEmptyRow = isTablet && isKnown && !hasFailed && invitations.length === 0;
 
   if (isLoading) return <ActivityIndicator color={colors.accent} aria-label={t('state.loading')} />;
   return (

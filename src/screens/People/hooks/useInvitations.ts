@@ -10,6 +10,8 @@ import { useSyncStatus } from '@/store/useSyncStatus';
 
 export interface InvitationsState {
   invitations: Invitation[];
+  /** False when the user may not read the list, or this device has never fetched it. */
+  isKnown: boolean;
   /** True until a list has been fetched once on this device. */
   isLoading: boolean;
   hasFailed: boolean;
@@ -49,6 +51,7 @@ export function useInvitations(companyId: string): InvitationsState {
   const hasFailed = canFetch && errorKey !== undefined;
   return {
     invitations: invitations.filter((invitation) => invitation.companyId === companyId),
+    isKnown: isAdmin(user) && storedInvitations !== undefined,
     isLoading: canFetch && !hasFailed && storedInvitations === undefined,
     hasFailed,
     reload: () => setReloadCount((count) => count + 1),
