@@ -43,6 +43,22 @@ test('the label of an area that a marker fills is outside, along an edge', () =>
   expect(placement).toEqual({ anchor: [0.45, 0.45], offset: [13, -9] });
 });
 
+test('a label outside its area avoids the adjacent area, which it would seem to name', () => {
+  const upperArea = buildArea([0.25, 0.1], [0.75, 0.45]);
+
+  const placement = placeLabel(buildArea([0.45, 0.45], [0.55, 0.55]), [[0.5, 0.5]], [upperArea]);
+
+  expect(placement).toEqual({ anchor: [0.55, 0.55], offset: [-13, 9] });
+});
+
+test('an area beyond the canvas keeps its label inside', () => {
+  const layout = { ...LAYOUT, frame: { ...FRAME, top: -305 }, markerPoints: [] };
+
+  const placement = placeLevelLabels([largeArea], layout).get(largeArea.id);
+
+  expect(placement).toEqual({ anchor: [0.25, 0.25], offset: DEFAULT_LABEL_OFFSET });
+});
+
 test('a label outside its area stays on the drawing', () => {
   const { anchor, offset } = placeLabel(buildArea([0, 0], [0.1, 0.1]), [[0.05, 0.05]]);
 

@@ -32,6 +32,14 @@ interface MapLayout {
   markerSize: number;
 }
 
+/** An impact area. `outline` and `bounds` are in screen points. */
+interface Area {
+  id: string;
+  points: Point[];
+  outline: Point[];
+  bounds: Bounds;
+}
+
 function buildBox([x, y]: Point, { width, height }: Size): Bounds {
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
 }
@@ -68,9 +76,15 @@ function listAnchors(points: Point[]): Point[] {
   return [...cornerIndexes.map((index) => getVertex(points, index)), ...midpoints];
 }
 
-/** In order of preference: inside the area, outside along an edge, and outside beyond a corner. */
-function listCandidates(points: Point[], frame: Frame): LabelPlacement[] {
-  const outline = toScreenPoints(points, frame);
+/**
+ * In order of preference: inside the area, outside along an edge, and outside beyond a corner.
+ * Those within one of `nearAreas` are last, because a label there seems to state that area's level.
+ */
+function listCandidates(
+  { points, outline }: Area,
+  nearAreas: Area[],
+  frame: Frame,
+): LabelPlacement[] {
   const anchors = listAnchors(points);
   const listPlacements = (gap: number): LabelPlacement[] =>
     anchors.flatMap((anchor) =>
@@ -80,11 +94,17 @@ function listCandidates(points: Point[], frame: Frame): LabelPlacement[] {
     isInsidePolygon(getCenter(placement, frame), outline);
   const outside = listPlacements(GAP.outside)
     .filter((placement) => !isInside(placement))
-    .map((placement) => ({
-      placement,
-      distance: Math.round(getOutlineDistance(getCenter(placement, frame), outline)),
-    }))
-    .sort((first, second) => first.distance - second.distance);
+    .map((placement) => {
+      const center = getCenter(placement, frame);
+      return {
+        placement,
+        areaCount: nearAreas.filter((area) => isInsidePolygon(center, area.outline)).length,
+        distance: Math.round(getOutlineDistance(center, outline)),
+      };
+    })
+    .sort(
+      (first, second) => first.areaCount - second.areaCount || first.distance - second.distance,
+    );
   return [
     ...listPlacements(GAP.inside).filter(isInside),
     ...outside.map(({ placement }) => placement),
@@ -99,14 +119,13 @@ function getHiddenArea(box: Bounds, obstacles: Bounds[], visibleBounds: Bounds):
 
 /** Returns the first candidate that nothing hides, or else the least hidden one. */
 function findPlacement(
-  points: Point[],
+  area: Area,
+  areas: Area[],
   obstacles: Bounds[],
   frame: Frame,
   visibleBounds: Bounds,
 ): LabelPlacement {
-  let bestPlacement = { anchor: getVertex(points, 0), offset: DEFAULT_LABEL_OFFSET };
-  let leastHiddenArea = Infinity;
-  const { left, top, right, bottom } = getBounds(toScreenPoints(points, frame));
+  const { left, top, right, bottom } = area.bounds;
   const margin = LEVEL_LABEL_SIZE.width + GAP.inside;
   const reach = {
     left: left - margin,
@@ -115,7 +134,17 @@ function findPlacement(
     bottom: bottom + margin,
   };
   const nearObstacles = obstacles.filter((obstacle) => getOverlapArea(reach, obstacle) > 0);
-  for (const placement of listCandidates(points, frame)) {
+  const nearAreas = areas.filter(({ bounds }) => getOverlapArea(reach, bounds) > 0);
+  const candidates = listCandidates(area, nearAreas, frame);
+  let bestPlacement = candidates[0] ?? {
+    anchor: getVertex(area.points, 0),
+    offset: DEFAULT_LABEL_OFFSET,
+  };
+  // The label of an area that is out of view must not move into view.
+  if (getOverlapArea(area.bounds, visibleBounds) === 0) return bestPlacement;
+
+  let leastHiddenArea = Infinity;
+  for (const placement of candidates) {
     const box = buildBox(getCenter(placement, frame), LEVEL_LABEL_SIZE);
     const hiddenArea = getHiddenArea(box, nearObstacles, visibleBounds);
     if (hiddenArea === 0) return placement;
@@ -144,10 +173,16 @@ export function placeLevelLabels(
       buildBox(toScreenPoint(getVertex(points, 0), frame), estimateTextSize(text ?? '')),
     );
   const obstacles = [...markerBoxes, ...textBoxes];
+  const areas = shapes
+    .filter(({ kind }) => kind === 'impact')
+    .map(({ id, points }): Area => {
+      const outline = toScreenPoints(points, frame);
+      return { id, points, outline, bounds: getBounds(outline) };
+    });
   const placements = new Map<string, LabelPlacement>();
-  for (const { id, points } of shapes.filter(({ kind }) => kind === 'impact')) {
-    const placement = findPlacement(points, obstacles, frame, visibleBounds);
-    placements.set(id, placement);
+  for (const area of areas) {
+    const placement = findPlacement(area, areas, obstacles, frame, visibleBounds);
+    placements.set(area.id, placement);
     obstacles.push(buildBox(getCenter(placement, frame), LEVEL_LABEL_SIZE));
   }
   return placements;
