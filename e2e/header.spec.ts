@@ -10,7 +10,10 @@ import type { Device } from './support/Device';
 import { fillField, pressRow } from './support/people';
 import { expect, test } from './support/test';
 
-const WHILE_SHOWN = { timeout: 3_000 };
+/** `pauseAt` refuses a time that has passed when its call arrives. */
+const PAUSE_DELAY_MS = 10_000;
+const CLOCK_STEP_MS = 100;
+const RETRY_OPTIONS = { timeout: 15_000 };
 const TWO_LINE_NAME = 'Shibaura Annex East Building';
 
 async function getBounds(locator: Locator): Promise<Bounds> {
@@ -18,34 +21,59 @@ async function getBounds(locator: Locator): Promise<Bounds> {
   return { left: x, top: y, right: x + width, bottom: y + height };
 }
 
-function getToasts(page: Page): Locator {
-  return page.getByTestId('toast-background');
+/** Returns the bounds of the toasts that are shown now, sync notices first. */
+async function listToastBounds(page: Page): Promise<Bounds[]> {
+  return Promise.all((await page.getByTestId('toast-background').all()).map(getBounds));
+}
+
+/** Stops the page's timers, so that a toast does not expire while a slow machine examines it. */
+async function pauseClock(page: Page): Promise<void> {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS);
+}
+
+/** Advances the paused clock in short steps until `assertion` passes. */
+async function advanceClockUntil(page: Page, assertion: () => Promise<void>): Promise<void> {
+  await expect(async () => {
+    await page.clock.runFor(CLOCK_STEP_MS);
+    await assertion();
+  }).toPass(RETRY_OPTIONS);
 }
 
 /** Invites a member. The confirmation repeats the address, so it takes more than one line. */
 async function showLongToast(device: Device, t: TFunction): Promise<void> {
   await device.getButton(t('people.members.invite')).click();
   await fillField(device, t('auth.field.email'), generateCredentials('invitee').email);
-  await device.getButton(t('people.invite.submit')).click();
-  await expect(getToasts(device.page)).toHaveCount(1);
+  const submitButton = device.getButton(t('people.invite.submit'));
+  // The sheet must have finished opening before its animation is paused.
+  await submitButton.click({ trial: true });
+  await pauseClock(device.page);
+  await submitButton.click();
+  await advanceClockUntil(device.page, async () => {
+    expect(await listToastBounds(device.page)).toHaveLength(1);
+    expect(await submitButton.isVisible()).toBe(false);
+  });
 }
 
 test.describe('toasts', { tag: '@both' }, () => {
+  test.beforeEach(({ page }) => page.clock.install());
+
   test('a toast of one line covers the sync bar', async ({ device, company, page, t }) => {
     const { project } = await seedProject(company.admin.api);
     await device.signIn(company.admin);
     await device.openProject(project.name, 'Reports');
     await device.goOffline();
+    await expect(device.getText(t('exchange.offlineNotice'))).toBeVisible();
     const syncNow = await getBounds(device.getButton('Sync now'));
+    await pauseClock(page);
 
     await device.getButton(t('exchange.upload')).click();
 
-    await expect(async () => {
-      const toast = await getBounds(getToasts(page));
-      expect(toast.top).toBeLessThan(syncNow.top);
-      expect(toast.bottom).toBeGreaterThan(syncNow.bottom);
-      expect(toast.right).toBeCloseTo(syncNow.right, 0);
-    }).toPass(WHILE_SHOWN);
+    await advanceClockUntil(page, async () => {
+      const [toast] = await listToastBounds(page);
+      expect(toast?.top).toBeLessThan(syncNow.top);
+      expect(toast?.bottom).toBeGreaterThan(syncNow.bottom);
+      expect(toast?.right).toBeCloseTo(syncNow.right, 0);
+    });
   });
 
   test.describe('of two lines', () => {
@@ -59,22 +87,25 @@ test.describe('toasts', { tag: '@both' }, () => {
       await showLongToast(device, t);
 
       const backButton = await getBounds(device.getButton('Back'));
-      await expect
-        .poll(async () => (await getBounds(getToasts(page))).top, WHILE_SHOWN)
-        .toBeGreaterThan(backButton.bottom);
+      await advanceClockUntil(page, async () => {
+        const [toast] = await listToastBounds(page);
+        expect(toast?.top).toBeGreaterThan(backButton.bottom);
+      });
     });
 
     test('a toast makes room for a sync notice', async ({ device, page, t }) => {
       await showLongToast(device, t);
 
       await device.goOffline();
+      await advanceClockUntil(page, async () => {
+        expect(await device.getText(t('syncBar.offline')).isVisible()).toBe(true);
+      });
       await device.getButton('Sync now').click();
 
-      await expect(async () => {
-        const notice = await getBounds(getToasts(page).first());
-        const toast = await getBounds(getToasts(page).last());
-        expect(toast.top).toBeGreaterThan(notice.bottom);
-      }).toPass(WHILE_SHOWN);
+      await advanceClockUntil(page, async () => {
+        const [notice, toast] = await listToastBounds(page);
+        expect(toast?.top).toBeGreaterThan(notice!.bottom);
+      });
     });
   });
 });
