@@ -14,28 +14,29 @@ import { markRowChanged } from './rows';
 /** Returns the ids of the rows that were confirmed. */
 function confirmRows(context: RepositoryContext, entity: EntityName, ids: string[]): string[] {
   const { database } = context;
+  const { table } = getDefinition(entity);
   const id = getColumn(entity, 'id');
   const version = getColumn(entity, 'version');
   const baseVersion = database
     .select({ version: sql`json_extract(${baseRecords.record}, '$.version')` })
     .from(baseRecords)
     .where(and(eq(baseRecords.entity, entity), eq(baseRecords.entityId, id)));
-  const confirmedIds = database
-    .update(getDefinition(entity).table)
-    .set({ version: sql`${version} + 1` })
-    .where(and(matchJsonArray(id, JSON.stringify(ids)), eq(version, baseVersion)))
-    .returning({ id: sql<string>`${id}` })
-    .all()
-    .map((row) => row.id);
+  const idsJson =
+    database
+      .select({ json: sql<string>`json_group_array(${id})` })
+      .from(table)
+      .where(and(matchJsonArray(id, JSON.stringify(ids)), eq(version, baseVersion)))
+      .get()?.json ?? '[]';
+  // `or fail` spares SQLite a journal for this statement. An error rolls back the transaction anyway.
+  database.run(
+    sql`update or fail ${table} set ${sql.identifier(version.name)} = ${version} + 1
+      where ${matchJsonArray(id, idsJson)}`,
+  );
   database
     .delete(baseRecords)
-    .where(
-      and(
-        eq(baseRecords.entity, entity),
-        matchJsonArray(baseRecords.entityId, JSON.stringify(confirmedIds)),
-      ),
-    )
+    .where(and(eq(baseRecords.entity, entity), matchJsonArray(baseRecords.entityId, idsJson)))
     .run();
+  const confirmedIds = JSON.parse(idsJson) as string[];
   confirmedIds.forEach((confirmedId) => markRowChanged(context, entity, confirmedId));
   return confirmedIds;
 }
