@@ -1,5 +1,6 @@
 import { seedProject } from '../test/seedProject';
 import { VIEWPORTS } from './support/config';
+import { openFirstPart } from './support/media';
 import { getChoice, getPartRow, getTextField } from './support/survey';
 import { startTapCounter } from './support/tapCounter';
 import { expect, test } from './support/test';
@@ -127,3 +128,20 @@ test(
     await expect(notesField).toHaveValue('保存した内容');
   },
 );
+
+test('a field keeps the focus when the form gains a second column', async ({
+  page,
+  device,
+  company,
+  t,
+}) => {
+  const { project: seededProject } = await seedProject(company.admin.api, { parts: [{}] });
+  await openFirstPart(device, t, company.admin, seededProject);
+  const notesField = getTextField(device, t('partField.notes'));
+  await notesField.focus();
+
+  await page.setViewportSize(VIEWPORTS.tablet);
+
+  await expect(device.getText(t('survey.form.photos'))).toBeVisible();
+  await expect(notesField).toBeFocused();
+});

@@ -35,70 +35,54 @@ export function PartSurveyForm({ survey, hasTwoColumns, isOnSurface }: PartSurve
 
   const { projectId, materialCategory } = part;
   const sectionProps = { form, projectId, materialCategory, isReadOnly };
-  const findingFields = (
-    <>
-      <JudgementSection {...sectionProps} />
-      <MaterialSection {...sectionProps} />
-      <InspectionSection {...sectionProps} />
-    </>
+  const positionField = (
+    <FieldFrame label={t('map.position.title')}>
+      <PartPosition part={part} isReadOnly={isMediaReadOnly} />
+    </FieldFrame>
   );
-  const notesField = (
-    <FormTextField
-      control={control}
-      name="notes"
-      label={t('partField.notes')}
-      multiline
-      disabled={isReadOnly}
-    />
-  );
-  const actions = !isMediaReadOnly && <FindingActions survey={survey} isCompact={hasTwoColumns} />;
 
+  // Both layouts share one tree, so that a field keeps the focus when the device is rotated.
   return (
     <>
       <PartNotices survey={survey} />
       <ScrollColumn scroller={scroller} contentStyle={isOnSurface && styles.fullWidth}>
-        {hasTwoColumns ? (
-          <Section style={styles.columns}>
-            <View style={[styles.stack, styles.mainColumn]}>{findingFields}</View>
-            <View style={[styles.stack, styles.sideColumn]}>
+        {!hasTwoColumns && (
+          <Section style={!isOnSurface && styles.photoCard}>
+            <PartPhotos part={part} isReadOnly={isMediaReadOnly}>
+              {!isMediaReadOnly && (
+                <ActionTile
+                  icon="map-pin"
+                  label={t('survey.form.plot')}
+                  onPress={() => navigation.navigate('DrawingPlot', { projectId, partId: part.id })}
+                />
+              )}
+            </PartPhotos>
+          </Section>
+        )}
+        <Section style={hasTwoColumns ? styles.columns : styles.stack}>
+          <View style={[styles.stack, hasTwoColumns && styles.mainColumn]}>
+            <JudgementSection {...sectionProps} />
+            <MaterialSection {...sectionProps} />
+            <InspectionSection {...sectionProps} />
+          </View>
+          <View style={[styles.stack, hasTwoColumns && styles.sideColumn]}>
+            {hasTwoColumns && (
               <FieldFrame label={t('survey.form.photos')}>
                 <PartPhotos part={part} isReadOnly={isMediaReadOnly} layout="grid" />
               </FieldFrame>
-              <FieldFrame label={t('map.position.title')}>
-                <PartPosition part={part} isReadOnly={isMediaReadOnly} />
-              </FieldFrame>
-              {notesField}
-              {actions}
-            </View>
-          </Section>
-        ) : (
-          <>
-            <Section style={!isOnSurface && styles.photoCard}>
-              <PartPhotos part={part} isReadOnly={isMediaReadOnly}>
-                {!isMediaReadOnly && (
-                  <ActionTile
-                    icon="map-pin"
-                    label={t('survey.form.plot')}
-                    onPress={() =>
-                      navigation.navigate('DrawingPlot', {
-                        projectId: part.projectId,
-                        partId: part.id,
-                      })
-                    }
-                  />
-                )}
-              </PartPhotos>
-            </Section>
-            <Section style={styles.stack}>
-              {findingFields}
-              {notesField}
-              <FieldFrame label={t('map.position.title')}>
-                <PartPosition part={part} isReadOnly={isMediaReadOnly} />
-              </FieldFrame>
-              {actions}
-            </Section>
-          </>
-        )}
+            )}
+            {hasTwoColumns && positionField}
+            <FormTextField
+              control={control}
+              name="notes"
+              label={t('partField.notes')}
+              multiline
+              disabled={isReadOnly}
+            />
+            {!hasTwoColumns && positionField}
+            {!isMediaReadOnly && <FindingActions survey={survey} isCompact={hasTwoColumns} />}
+          </View>
+        </Section>
         <SurveyStamp part={part} />
       </ScrollColumn>
     </>
