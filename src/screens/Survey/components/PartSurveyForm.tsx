@@ -9,6 +9,7 @@ import { Card } from '@/components/shared/Card';
 import { FieldFrame } from '@/components/shared/form/FieldFrame';
 import { FormTextField } from '@/components/shared/form/FormField';
 import { ScrollColumn } from '@/components/shared/ScrollColumn';
+import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/theme';
 
 import type { PartSurveyState } from '../hooks/usePartSurvey';
@@ -45,7 +46,7 @@ export function PartSurveyForm({ survey, hasTwoColumns, isOnSurface }: PartSurve
   return (
     <>
       <PartNotices survey={survey} />
-      <ScrollColumn scroller={scroller} contentStyle={isOnSurface && styles.fullWidth}>
+      <ScrollColumn scroller={scroller} contentStyle={isOnSurface && layout.fullWidth}>
         {!hasTwoColumns && (
           <Section style={!isOnSurface && styles.photoCard}>
             <PartPhotos part={part} isReadOnly={isMediaReadOnly}>
@@ -90,7 +91,6 @@ export function PartSurveyForm({ survey, hasTwoColumns, isOnSurface }: PartSurve
 }
 
 const styles = StyleSheet.create({
-  fullWidth: { maxWidth: '100%' },
   photoCard: { padding: spacing.md },
   stack: { gap: spacing.lg },
   columns: { flexDirection: 'row', gap: spacing.lg + spacing.xs },
